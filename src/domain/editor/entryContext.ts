@@ -1,0 +1,40 @@
+import type {Flow} from 'src/domain/flow/types';
+import type {Point} from 'src/domain/geometry/point';
+import {computeTimelineBefore} from 'src/domain/timeline/computeTimeline';
+import {listPossessions, type Possession} from 'src/domain/timeline/possession';
+import {getTrackEnd} from 'src/domain/timeline/track';
+import type {Timeline} from 'src/domain/timeline/types';
+
+/** The state of play that an action entered at a given index starts from. */
+export interface EntryContext {
+  readonly flow: Flow;
+  /** The timeline of the earlier actions. */
+  readonly timeline: Timeline;
+  readonly possessions: readonly Possession[];
+  /** The ball that the next pass, shot or winBall uses. */
+  readonly selection: Possession | null;
+}
+
+/** Selects `preferredBallId` if it is held, else the ball played last, else the ball held longest. */
+export function createEntryContext(
+  flow: Flow,
+  actionIndex: number,
+  preferredBallId: string | null = null,
+): EntryContext {
+  const timeline = computeTimelineBefore(flow, actionIndex);
+  const possessions = listPossessions(timeline);
+  const lastBallId = timeline.actions
+    .filter(({ballId}) => ballId !== null)
+    .pop()?.ballId;
+  const selection =
+    possessions.find(({ballId}) => ballId === preferredBallId) ??
+    possessions.find(({ballId}) => ballId === lastBallId) ??
+    possessions[0] ??
+    null;
+  return {flow, timeline, possessions, selection};
+}
+
+/** Returns where the piece stands once its entered movements have ended. */
+export function getRestPosition(context: EntryContext, pieceId: string): Point {
+  return getTrackEnd(context.timeline.tracks[pieceId]);
+}

@@ -1,0 +1,71 @@
+import {normalizeSearchText} from 'src/domain/text';
+import type {LibraryItem, Note} from './types';
+
+export interface LibraryQuery {
+  readonly searchText: string;
+  /** Null matches every folder. */
+  readonly folderId: string | null;
+  /** An item must have all of these tags. */
+  readonly tags: readonly string[];
+}
+
+export const UNFILTERED_QUERY: LibraryQuery = {
+  searchText: '',
+  folderId: null,
+  tags: [],
+};
+
+/** Returns the normalised text that search terms are matched against. */
+export function buildSearchIndex(item: LibraryItem | Note): string {
+  const noteTexts =
+    'entries' in item
+      ? [
+          item.description,
+          ...item.entries.flatMap(entry => [entry.title, entry.description]),
+        ]
+      : [];
+  return normalizeSearchText(
+    [item.title, ...item.tags, ...noteTexts].join('\n'),
+  );
+}
+
+export function splitSearchTerms(searchText: string): string[] {
+  return normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+}
+
+function matchesQuery(item: LibraryItem, query: LibraryQuery): boolean {
+  const searchIndex = buildSearchIndex(item);
+  return (
+    (query.folderId === null || item.folderId === query.folderId) &&
+    query.tags.every(tag => item.tags.includes(tag)) &&
+    splitSearchTerms(query.searchText).every(term => searchIndex.includes(term))
+  );
+}
+
+/** Orders pinned items first, then by descending updatedAt, then by id. */
+function compareItems(first: LibraryItem, second: LibraryItem): number {
+  return (
+    Number(second.pinned) - Number(first.pinned) ||
+    second.updatedAt - first.updatedAt ||
+    (first.id < second.id ? -1 : 1)
+  );
+}
+
+export function queryItems<Item extends LibraryItem>(
+  items: readonly Item[],
+  query: LibraryQuery,
+): Item[] {
+  return items.filter(item => matchesQuery(item, query)).sort(compareItems);
+}
+
+/** Overlays unsaved `drafts` on `storedItems`, which are the stored results of `query`. */
+export function mergeDrafts<Item extends LibraryItem>(
+  storedItems: readonly Item[],
+  drafts: Readonly<Record<string, Item>>,
+  query: LibraryQuery,
+): Item[] {
+  return [
+    ...storedItems.filter(item => !(item.id in drafts)),
+    ...queryItems(Object.values(drafts), query),
+  ].sort(compareItems);
+}
