@@ -1,0 +1,5 @@
+export interface Device {
+  /** Returns the device's BCP 47 language tags, most preferred first. */
+  getLanguageTags(): string[];
+  setKeepAwake(isEnabled: boolean): void;
+}
