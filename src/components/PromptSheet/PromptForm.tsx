@@ -1,0 +1,96 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from 'src/components/Button';
+import {TextField} from 'src/components/TextField';
+import {
+  validateLength,
+  validateRequiredText,
+} from 'src/components/TextField/validateText';
+import {useTranslation} from 'src/i18n';
+import {styles} from './styles';
+
+export interface PromptFormProps {
+  readonly label: string;
+  readonly initialText?: string;
+  readonly maxLength: number;
+  /** Returns a further error for the trimmed text, such as a duplicate name, or null. */
+  readonly validate?: (text: string) => string | null;
+  /** Receives the trimmed text. If it rejects, the form stays open with an error. */
+  readonly onSubmit: (text: string) => unknown;
+  readonly onClose: () => void;
+}
+
+interface Props extends PromptFormProps {
+  readonly onDirtyChange: (isDirty: boolean) => void;
+}
+
+export function PromptForm({
+  label,
+  initialText = '',
+  maxLength,
+  validate,
+  onSubmit,
+  onClose,
+  onDirtyChange,
+}: Props): ReactElement {
+  const t = useTranslation();
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+  const isSubmittedRef = useRef(false);
+  const isDirty = text !== initialText;
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setError(validateLength(t, nextText, maxLength));
+  }
+
+  async function submitText(): Promise<void> {
+    const validationError =
+      validateRequiredText(t, text, maxLength) ??
+      validate?.(text.trim()) ??
+      null;
+    setError(validationError);
+    if (validationError !== null || isSubmittedRef.current) {
+      return;
+    }
+    isSubmittedRef.current = true;
+    try {
+      await onSubmit(text.trim());
+      onClose();
+    } catch {
+      isSubmittedRef.current = false;
+      setError(t('common.saveFailed'));
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={label}
+        value={text}
+        error={error}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+      />
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onClose}
+          style={styles.button}
+        />
+        <Button
+          label={t('common.save')}
+          onPress={submitText}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import {useState, type ReactElement} from 'react';
+import {Sheet} from 'src/components/Sheet';
+import {PromptForm, type PromptFormProps} from './PromptForm';
+
+interface Props extends PromptFormProps {
+  readonly isOpen: boolean;
+  readonly title: string;
+}
+
+/** Asks for one line of required text. */
+export function PromptSheet({
+  isOpen,
+  title,
+  ...formProps
+}: Props): ReactElement {
+  const [isDirty, setIsDirty] = useState(false);
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={formProps.onClose}
+      title={title}
+      isDismissible={!isDirty}>
+      <PromptForm {...formProps} onDirtyChange={setIsDirty} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+export const annotate = {
+  tools: {
+    pen: 'Pen',
+    arrow: 'Arrow',
+    shape: 'Shape',
+    symbol: 'Symbol',
+    distance: 'Distance',
+    text: 'Text',
+  },
+  colors: {
+    white: 'White',
+    yellow: 'Yellow',
+    orange: 'Orange',
+    teal: 'Teal',
+    pink: 'Pink',
+  },
+  variants: {
+    ellipse: 'Oval',
+    rectangle: 'Rectangle',
+    triangle: 'Triangle',
+    star: 'Star',
+    cross: 'Cross',
+    check: 'Tick',
+    warning: 'Warning',
+  },
+  size: 'Change size',
+  editText: 'Edit text',
+  addText: 'Add text',
+  delete: 'Delete annotation',
+  dragHint: 'Drag on the court to draw',
+};

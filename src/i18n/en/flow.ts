@@ -1,0 +1,37 @@
+export const flow = {
+  kinds: {tactics: 'Tactics', practice: 'Practice'},
+  setPlays: {none: 'None', kickin: 'Kick-in', corner: 'Corner'},
+  defenceModes: {auto: 'Auto', manual: 'Manual', none: 'None'},
+  formations: {powerPlay: 'Power play', goalClearance: 'Goal clearance'},
+  actionCount: {one: '%{count} action', other: '%{count} actions'},
+  actionTypes: {
+    pass: 'Pass',
+    throughPass: 'Through pass',
+    run: 'Run',
+    dribble: 'Dribble',
+    shot: 'Shot',
+    winBall: 'Win ball',
+    block: 'Block',
+  },
+  teams: {red: 'Red', blue: 'Blue', yellow: 'Yellow'},
+  pieceTypes: {
+    attacker: 'Player',
+    defender: 'Defender',
+    goalkeeper: 'Goalkeeper',
+    free: 'Free player',
+    ball: 'Ball',
+    marker: 'Marker',
+    cone: 'Cone',
+    miniGoal: 'Mini goal',
+    ladder: 'Ladder',
+  },
+  /** At most two letters, drawn inside a piece. */
+  initials: {goalkeeper: 'GK', free: 'F'},
+  playback: {
+    play: 'Play',
+    pause: 'Pause',
+    speed: 'Speed %{speed}',
+    loop: 'Loop',
+    scrubber: 'Timeline',
+  },
+};
