@@ -1,0 +1,32 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, sizes, spacing} from 'src/theme';
+
+export const styles = StyleSheet.create({
+  buttons: {
+    maxWidth: '100%',
+    alignSelf: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.xxs,
+    pointerEvents: 'box-none',
+  },
+  buttonRow: {flexDirection: 'row', flexWrap: 'wrap'},
+  leadingButtons: {alignSelf: 'flex-start'},
+  compactButton: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xxs,
+    paddingHorizontal: 6,
+    borderRadius: radii.md,
+    backgroundColor: colors.overlay,
+  },
+  stackedButton: {width: 62, paddingHorizontal: 2},
+  holderRing: {borderColor: colors.gold, backgroundColor: colors.goldSoft},
+  winRing: {
+    borderColor: colors.teal,
+    borderStyle: 'dashed',
+    backgroundColor: colors.border,
+  },
+});

@@ -1,0 +1,92 @@
+import type {ReactElement} from 'react';
+import {MenuSheet} from 'src/components/MenuSheet';
+import {PromptSheet} from 'src/components/PromptSheet';
+import {SectionTitle} from 'src/components/SectionTitle';
+import {SegmentedControl} from 'src/components/SegmentedControl';
+import {Sheet} from 'src/components/Sheet';
+import {ThumbnailGrid} from 'src/components/ThumbnailGrid';
+import {VIEW_RANGES} from 'src/domain/court/court';
+import {BALL_TIMING_MODES} from 'src/domain/flow/types';
+import {MAX_TITLE_LENGTH} from 'src/domain/limits';
+import {useTranslation} from 'src/i18n';
+import {ActionSheets} from 'src/scenes/board/action-inspector/ActionSheets';
+import type {BoardSheetName, SheetOpenerProps} from './types';
+import {useBoardMenuViewModel} from './useBoardMenuViewModel';
+
+interface Props extends SheetOpenerProps {
+  readonly openSheet: BoardSheetName | null;
+}
+
+export function BoardSheets({openSheet, onOpenSheet}: Props): ReactElement {
+  const t = useTranslation();
+  const viewModel = useBoardMenuViewModel();
+  const {flow} = viewModel;
+  const closeSheet = (): void => onOpenSheet(null);
+  return (
+    <>
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={flow.title}
+        items={[
+          {
+            icon: 'pencil-outline',
+            title: t('common.rename'),
+            onPress: () => onOpenSheet('rename'),
+          },
+          {
+            icon: 'flip-horizontal',
+            title: t('board.menu.mirror'),
+            onPress: viewModel.mirrorBoard,
+          },
+          {
+            icon: 'vector-polyline',
+            title: t('board.menu.paths'),
+            isOn: viewModel.arePathsVisible,
+            onPress: viewModel.togglePaths,
+          },
+        ]}>
+        {viewModel.hasSeveralBalls && (
+          <>
+            <SectionTitle title={t('board.menu.ballTiming')} />
+            <SegmentedControl
+              label={t('board.menu.ballTiming')}
+              values={BALL_TIMING_MODES}
+              selectedValue={flow.ballTimingMode}
+              getLabel={mode => t(`board.menu.ballTimingModes.${mode}`)}
+              onChange={viewModel.setBallTimingMode}
+            />
+          </>
+        )}
+      </MenuSheet>
+      <PromptSheet
+        isOpen={openSheet === 'rename'}
+        onClose={closeSheet}
+        title={t('common.rename')}
+        label={t('common.title')}
+        initialText={flow.title}
+        maxLength={MAX_TITLE_LENGTH}
+        onSubmit={viewModel.renameFlow}
+      />
+      <Sheet
+        isOpen={openSheet === 'view'}
+        onClose={closeSheet}
+        title={t('board.view.title')}>
+        <ThumbnailGrid
+          minColumnCount={4}
+          options={VIEW_RANGES.map(viewRange => ({
+            key: viewRange,
+            label: t(`board.view.ranges.${viewRange}`),
+            flow: {...flow, viewRange},
+            isSelected: viewRange === flow.viewRange,
+            onSelect: () => {
+              viewModel.setViewRange(viewRange);
+              closeSheet();
+            },
+          }))}
+        />
+      </Sheet>
+      <ActionSheets openSheet={openSheet} onClose={closeSheet} />
+    </>
+  );
+}

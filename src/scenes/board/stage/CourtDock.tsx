@@ -1,0 +1,53 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {Text} from 'src/components/Text';
+import type {Point} from 'src/domain/geometry/point';
+import {useStage} from './StageContext';
+import {styles} from './styles';
+
+interface DockProps {
+  /** The dock moves to the top when it would cover this point. */
+  readonly avoidedPoint?: Point;
+  readonly children: ReactNode;
+}
+
+const DOCK_CLEARANCE_PT = 110;
+
+/** Centres floating bars along the bottom of the court. */
+export function CourtDock({avoidedPoint, children}: DockProps): ReactElement {
+  const {layout} = useStage();
+  const isAtTop =
+    avoidedPoint !== undefined &&
+    avoidedPoint.y > layout.height - DOCK_CLEARANCE_PT;
+  return (
+    <View style={[styles.dock, isAtTop ? styles.topDock : styles.bottomDock]}>
+      {children}
+    </View>
+  );
+}
+
+export function CourtBar({children}: PropsWithChildren): ReactElement {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+interface HintProps {
+  readonly text: string;
+  /** The button that ends the state which the hint describes. */
+  readonly children?: ReactNode;
+}
+
+/** Says what the next gesture on the court does. */
+export function CourtHint({text, children}: HintProps): ReactElement {
+  return (
+    <CourtBar>
+      <Text
+        variant="labelSmall"
+        color="gold"
+        aria-live="polite"
+        style={[styles.hintText, !children && styles.loneHintText]}>
+        {text}
+      </Text>
+      {children}
+    </CourtBar>
+  );
+}

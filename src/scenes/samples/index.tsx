@@ -1,0 +1,14 @@
+import type {ReactElement} from 'react';
+import {Header} from 'src/components/Header';
+import {Screen} from 'src/components/Screen';
+import type {SceneProps} from 'src/navigation/routes';
+
+export function SamplesScene({
+  navigation,
+}: SceneProps<'Samples'>): ReactElement {
+  return (
+    <Screen>
+      <Header title="" onBack={navigation.goBack} />
+    </Screen>
+  );
+}
