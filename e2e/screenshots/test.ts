@@ -1,0 +1,31 @@
+import path from 'node:path';
+import {test as baseTest} from 'e2e/support/test';
+import {createLocalization} from 'src/i18n';
+import {resolveLanguage} from 'src/i18n/languages';
+import type {Translate} from 'src/i18n/types';
+
+/** Longer than a sheet's opening animation. */
+const SETTLE_MS = 600;
+
+interface Fixtures {
+  /** Translates into the project's language. */
+  t: Translate;
+  captureScreen(name: string): Promise<void>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  t: ({locale}, provide) =>
+    provide(createLocalization(resolveLanguage([String(locale)])).translate),
+  captureScreen: ({page}, provide, {project}) =>
+    provide(async name => {
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({
+        path: path.join(
+          __dirname,
+          '../../screenshots',
+          project.name,
+          `${name}.png`,
+        ),
+      });
+    }),
+});
