@@ -20,8 +20,12 @@ export const MAX_TAG_COUNT = 10;
 export const MAX_TAG_LENGTH = 30;
 export const MAX_ENTRY_COUNT = 50;
 export const MAX_ENTRY_MINUTES = 180;
-export const MAX_SHARE_FILE_BYTES = 10 * 1024 * 1024;
-export const MAX_BACKUP_FILE_BYTES = 50 * 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_SHARE_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
+export const MAX_BACKUP_FILE_BYTES = 50 * BYTES_PER_MEGABYTE;
+
+/** Applies separately to a backup's flows, notes, folders, formations and members. */
+export const MAX_BACKUP_RECORD_COUNT = 50_000;
 
 /** Bounds the duration of a flow, and with it the cost of a simulation. */
 export const MAX_PATH_LENGTH_M = 200;

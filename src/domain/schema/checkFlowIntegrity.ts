@@ -186,13 +186,6 @@ export function checkFlowIntegrity(
   flow: FlowContent,
   context: z.RefinementCtx,
 ): void {
-  for (const listName of ['pieces', 'actions', 'annotations'] as const) {
-    checkUniqueIds(
-      context,
-      [listName],
-      flow[listName].map(({id}) => id),
-    );
-  }
   checkPieces(flow, context);
   checkActions(flow, context);
   checkDefence(flow, context);

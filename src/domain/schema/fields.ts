@@ -7,6 +7,7 @@ import {
   type NumberRange,
 } from 'src/domain/limits';
 import {countCharacters} from 'src/domain/text';
+import {checkUniqueIds} from './checkFlowIntegrity';
 
 /** A string whose length is counted in code points. A code point has at most two UTF-16 units. */
 export function defineText(maxLength: number): z.ZodString {
@@ -27,19 +28,62 @@ export function defineNumber({min, max}: NumberRange): z.ZodNumber {
   return z.number().min(min).max(max);
 }
 
-/** An array whose length is checked before its elements, so an oversized one is refused quickly. */
+/**
+ * An array whose length is checked before its elements, and whose validation stops at the first invalid
+ * element. z.array reports every invalid element, and one file can hold millions of them.
+ */
 export function defineList<Element>(
-  element: z.ZodType<Element>,
+  elementSchema: z.ZodType<Element>,
   maxCount: number,
 ): z.ZodType<Element[]> {
   return z
-    .unknown()
-    .refine(value => !Array.isArray(value) || value.length <= maxCount, {
+    .custom<unknown[]>(Array.isArray, 'must be an array')
+    .refine(values => values.length <= maxCount, {
       message: `must have at most ${maxCount} elements`,
       params: {isLimit: true},
       abort: true,
     })
-    .pipe(z.array(element));
+    .transform((values, context) => {
+      const elements: Element[] = [];
+      for (const [index, value] of values.entries()) {
+        const result = elementSchema.safeParse(value);
+        if (!result.success) {
+          const [issue] = result.error.issues;
+          context.addIssue({
+            ...issue,
+            path: [index, ...issue.path],
+            continue: false,
+          });
+          return z.NEVER;
+        }
+        elements.push(result.data);
+      }
+      return elements;
+    });
+}
+
+export function defineNonEmptyList<Element>(
+  elementSchema: z.ZodType<Element>,
+  maxCount: number,
+): z.ZodType<Element[]> {
+  return defineList(elementSchema, maxCount).refine(
+    elements => elements.length > 0,
+    'must have at least 1 element',
+  );
+}
+
+/** A list whose elements have unique ids. */
+export function defineRecordList<Element extends {readonly id: string}>(
+  elementSchema: z.ZodType<Element>,
+  maxCount: number,
+): z.ZodType<Element[]> {
+  return defineList(elementSchema, maxCount).superRefine((records, context) =>
+    checkUniqueIds(
+      context,
+      [],
+      records.map(({id}) => id),
+    ),
+  );
 }
 
 /** A field that reads as `fallback` when it is absent or null. */

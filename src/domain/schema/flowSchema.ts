@@ -6,9 +6,11 @@ import * as limits from 'src/domain/limits';
 import {checkFlowIntegrity} from './checkFlowIntegrity';
 import {
   defineList,
+  defineNonEmptyList,
   defineNullable,
   defineNumber,
   defineOptional,
+  defineRecordList,
   defineText,
   idSchema,
   localItemFields,
@@ -42,6 +44,11 @@ const pieceSchema = pointSchema.extend({
   number: defineNullable(shirtNumberSchema),
   rotationDegrees: defineOptional(z.number().min(-360).max(360), 0),
 });
+
+/** A memberId in a share file would refer to the sender's team, so it is ignored. */
+const sharedPieceSchema = pieceSchema
+  .omit({memberId: true})
+  .transform(piece => ({...piece, memberId: null}));
 
 const actionSchema = z.object({
   id: idSchema,
@@ -105,10 +112,7 @@ const annotationSchema = z.object({
   id: idSchema,
   actionIndex: z.number().int().min(0),
   tool: z.enum(model.ANNOTATION_TOOLS),
-  points: pathSchema.refine(
-    points => points.length > 0,
-    'must have at least 1 element',
-  ),
+  points: defineNonEmptyList(pointSchema, limits.MAX_PATH_POINT_COUNT),
   text: defineNullable(defineText(limits.MAX_ANNOTATION_TEXT_LENGTH)),
   color: z.string().regex(HEX_COLOR),
   size: defineNumber(limits.ANNOTATION_SIZE_RANGE),
@@ -124,8 +128,8 @@ const sharedFlowFields = {
   ballTimingMode: defineOptional(z.enum(model.BALL_TIMING_MODES), 'sequential'),
   viewRange: defineOptional(z.enum(VIEW_RANGES), 'full'),
   gridOn: defineOptional(z.boolean(), false),
-  pieces: defineList(pieceSchema, MAX_PIECE_COUNT),
-  actions: defineList(actionSchema, limits.MAX_ACTION_COUNT),
+  pieces: defineRecordList(sharedPieceSchema, MAX_PIECE_COUNT),
+  actions: defineRecordList(actionSchema, limits.MAX_ACTION_COUNT),
   defenceSettings: defineOptional(
     defenceSettingsSchema,
     DEFAULT_DEFENCE_SETTINGS,
@@ -135,7 +139,7 @@ const sharedFlowFields = {
     [],
   ),
   annotations: defineOptional(
-    defineList(annotationSchema, limits.MAX_ANNOTATION_COUNT),
+    defineRecordList(annotationSchema, limits.MAX_ANNOTATION_COUNT),
     [],
   ),
 };
@@ -148,11 +152,12 @@ export const sharedFlowSchema: z.ZodType<SharedFlow> = z
   .object(sharedFlowFields)
   .superRefine(checkFlowIntegrity);
 
-/** A flow as the database stores it. */
+/** A flow as the database and a backup store it. */
 export const flowSchema: z.ZodType<model.Flow> = z
   .object({
     ...sharedFlowFields,
     ...localItemFields,
+    pieces: defineRecordList(pieceSchema, MAX_PIECE_COUNT),
     formationId: defineNullable(idSchema),
     createdAt: timestampSchema,
   })

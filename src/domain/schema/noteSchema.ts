@@ -10,6 +10,7 @@ import {
   defineList,
   defineNullable,
   defineOptional,
+  defineRecordList,
   defineText,
   idSchema,
   localItemFields,
@@ -39,11 +40,11 @@ export const sharedNoteSchema = z.object({
 /** A note as a share file carries it. */
 export type SharedNote = z.infer<typeof sharedNoteSchema>;
 
-/** A note as the database stores it. */
+/** A note as the database and a backup store it. */
 export const noteSchema: z.ZodType<Note> = sharedNoteSchema.extend({
   ...localItemFields,
   id: idSchema,
-  entries: defineList(
+  entries: defineRecordList(
     sharedEntrySchema.extend({id: idSchema}),
     MAX_ENTRY_COUNT,
   ),

@@ -1,73 +1,58 @@
 import {z} from 'zod';
-import {MAX_ENTRY_COUNT, MAX_SHARE_FILE_BYTES} from 'src/domain/limits';
-import {checkUniqueIds} from 'src/domain/schema/checkFlowIntegrity';
-import {defineList} from 'src/domain/schema/fields';
-import {sharedFlowSchema} from 'src/domain/schema/flowSchema';
-import {sharedNoteSchema} from 'src/domain/schema/noteSchema';
-
-const versionSchema = z.number().int().min(1);
-
-const flowFileSchema = z.object({
-  format: z.literal('paralela.flow'),
-  version: versionSchema,
-  flow: sharedFlowSchema,
-});
-
-const noteFileSchema = z
-  .object({
-    format: z.literal('paralela.note'),
-    version: versionSchema,
-    note: sharedNoteSchema,
-    flows: defineList(sharedFlowSchema, MAX_ENTRY_COUNT),
-  })
-  .superRefine(({note, flows}, context) => {
-    const flowIds = flows.map(flow => flow.id);
-    checkUniqueIds(context, ['flows'], flowIds);
-    note.entries.forEach(({flowId}, index) => {
-      if (flowId !== null && !flowIds.includes(flowId)) {
-        context.addIssue({
-          code: 'custom',
-          path: ['note', 'entries', index, 'flowId'],
-          message: `"${flowId}" does not match any flow id`,
-        });
-      }
-    });
-  });
-
-const shareFileSchema = z.discriminatedUnion('format', [
-  flowFileSchema,
-  noteFileSchema,
-]);
-
-export type ShareFile = z.infer<typeof shareFileSchema>;
+import {MAX_BACKUP_FILE_BYTES, MAX_SHARE_FILE_BYTES} from 'src/domain/limits';
+import {
+  FORMAT_VERSION,
+  libraryFileSchema,
+  type LibraryFile,
+} from 'src/domain/schema/fileSchema';
 
 export type FileErrorCause =
-  'tooLarge' | 'unknownFormat' | 'limitExceeded' | 'invalidContent';
+  | 'tooLarge'
+  | 'unknownFormat'
+  | 'newerVersion'
+  | 'limitExceeded'
+  | 'invalidContent';
+
+interface ParseFailure {
+  readonly isValid: false;
+  readonly cause: FileErrorCause;
+  readonly message: string;
+}
 
 export type ParseResult =
-  | {readonly isValid: true; readonly file: ShareFile}
-  | {
-      readonly isValid: false;
-      readonly cause: FileErrorCause;
-      readonly message: string;
-    };
+  {readonly isValid: true; readonly file: LibraryFile} | ParseFailure;
 
-function classifyIssue(issue: z.core.$ZodIssue): FileErrorCause {
+// These match a `format` property without parsing the text. A user's text cannot match them, because
+// JSON escapes its quotes.
+const ANY_FORMAT_PATTERN = /"format"\s*:\s*"paralela\./;
+const BACKUP_FORMAT_PATTERN = /"format"\s*:\s*"paralela\.backup"/;
+
+const newerFileSchema = z.object({
+  version: z.number().int().gt(FORMAT_VERSION),
+});
+
+function classifyIssue(json: unknown, issue: z.core.$ZodIssue): FileErrorCause {
   if (issue.path.length === 0 || issue.path[0] === 'format') {
     return 'unknownFormat';
+  }
+  if (newerFileSchema.safeParse(json).success) {
+    return 'newerVersion';
   }
   return issue.code === 'custom' && issue.params?.isLimit
     ? 'limitExceeded'
     : 'invalidContent';
 }
 
-/** Validates a `.ffl` or `.ffn` file of `byteCount` bytes. Unknown fields are dropped. */
+/** Validates a flow, note or backup file of `byteCount` bytes. Drops unknown fields and never throws. */
 export function parseShareFile(text: string, byteCount: number): ParseResult {
-  if (byteCount > MAX_SHARE_FILE_BYTES) {
+  const maxByteCount = BACKUP_FORMAT_PATTERN.test(text)
+    ? MAX_BACKUP_FILE_BYTES
+    : MAX_SHARE_FILE_BYTES;
+  if (byteCount > maxByteCount) {
     return {
       isValid: false,
       cause: 'tooLarge',
-      message: `file has ${byteCount} bytes; the maximum is ${MAX_SHARE_FILE_BYTES}`,
+      message: `file has ${byteCount} bytes; the maximum is ${maxByteCount}`,
     };
   }
   let json: unknown;
@@ -77,18 +62,18 @@ export function parseShareFile(text: string, byteCount: number): ParseResult {
   } catch (error) {
     return {
       isValid: false,
-      cause: 'unknownFormat',
-      message: `file is not valid JSON: ${String(error)}`,
+      cause: ANY_FORMAT_PATTERN.test(text) ? 'invalidContent' : 'unknownFormat',
+      message: `file is not valid UTF-8 JSON: ${String(error)}`,
     };
   }
-  const result = shareFileSchema.safeParse(json);
+  const result = libraryFileSchema.safeParse(json);
   if (result.success) {
     return {isValid: true, file: result.data};
   }
   const [issue] = result.error.issues;
   return {
     isValid: false,
-    cause: classifyIssue(issue),
+    cause: classifyIssue(json, issue),
     message: `${z.core.toDotPath(issue.path) || 'file'}: ${issue.message}`,
   };
 }

@@ -1,1 +1,3 @@
-export const importing = {};
+export const importing = {
+  pickerFailed: "Couldn't open your files. Please try again.",
+};
