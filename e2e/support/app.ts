@@ -1,10 +1,19 @@
 import type {Locator, Page} from '@playwright/test';
 import {
+  STORE_ACCOUNT_KEY,
+  type StoreAccount,
+} from 'dev/stand-ins/createFakeBilling';
+import {
   getSwitchKey,
   type SwitchName,
   type SwitchValue,
 } from 'dev/stand-ins/switches';
 import type {Flow} from 'src/domain/flow/types';
+import {
+  DEFAULT_ENTITLEMENT,
+  listOwnedIds,
+  type ProductId,
+} from 'src/domain/library/entitlement';
 import {UNFILTERED_QUERY} from 'src/domain/library/query';
 import type {LibraryBatch} from 'src/repositories';
 import type {Preferences} from 'src/services/PreferenceStorage';
@@ -13,7 +22,22 @@ export interface AppSetup extends LibraryBatch {
   readonly preferences?: Partial<Preferences>;
 }
 
-/** Stores `setup`, then starts the app on it. The tutorial counts as done unless `preferences` says otherwise. */
+/** Sets what the store account owns from the next page load. */
+export async function seedStoreAccount(
+  page: Page,
+  ownedIds: readonly ProductId[],
+): Promise<void> {
+  const account: StoreAccount = {ownedIds, pendingIds: []};
+  await page.evaluate(
+    ([key, json]) => localStorage.setItem(key, json),
+    [STORE_ACCOUNT_KEY, JSON.stringify(account)],
+  );
+}
+
+/**
+ * Stores `setup`, then starts the app on it. The tutorial counts as done unless `preferences` says
+ * otherwise. The store account owns the products that its flags name.
+ */
 export async function openApp(
   page: Page,
   {preferences, ...library}: AppSetup = {},
@@ -34,6 +58,10 @@ export async function openApp(
       ...setup.preferences,
     });
   }, JSON.stringify({library, preferences}));
+  await seedStoreAccount(
+    page,
+    listOwnedIds({...DEFAULT_ENTITLEMENT, ...preferences}),
+  );
   await page.reload();
 }
 
@@ -43,7 +71,11 @@ export async function setSwitch<Name extends SwitchName>(
   value: SwitchValue<Name>,
 ): Promise<void> {
   await page.evaluate(
-    ([key, text]) => localStorage.setItem(key, text),
+    ([key, newValue]) => {
+      localStorage.setItem(key, newValue);
+      // The browser sends this event only to other windows, as it does from the panel to the app.
+      window.dispatchEvent(new StorageEvent('storage', {key, newValue}));
+    },
     [getSwitchKey(name), value],
   );
 }

@@ -1,6 +1,9 @@
 import {createFakeAdBanner} from 'dev/stand-ins/createFakeAdBanner';
 import {createFakeBilling} from 'dev/stand-ins/createFakeBilling';
-import {DEFAULT_ENTITLEMENT} from 'src/domain/library/entitlement';
+import {
+  DEFAULT_ENTITLEMENT,
+  listOwnedIds,
+} from 'src/domain/library/entitlement';
 import type {Services} from 'src/services';
 import type {Preferences} from 'src/services/PreferenceStorage';
 import {
@@ -17,7 +20,10 @@ export interface FakeServices extends Services, FakeExportServices {
   readonly incomingFiles: FakeIncomingFiles;
 }
 
-/** The tutorial counts as done unless `initialPreferences` says otherwise. */
+/**
+ * The tutorial counts as done unless `initialPreferences` says otherwise. The store account owns the
+ * products that its flags name.
+ */
 export function createFakeServices(
   initialPreferences: Partial<Preferences> = {},
 ): FakeServices {
@@ -36,7 +42,9 @@ export function createFakeServices(
       },
     },
     device: {getLanguageTags: () => ['en-GB'], setKeepAwake: () => undefined},
-    billing: createFakeBilling(() => 'succeeds'),
+    billing: createFakeBilling(() => 'succeeds', {
+      initialAccount: {ownedIds: listOwnedIds(preferences), pendingIds: []},
+    }),
     adBanner: createFakeAdBanner(() => 'loads'),
     incomingFiles: createFakeIncomingFiles(),
     ...createFakeExportServices(),
