@@ -1,0 +1,16 @@
+import {wrapText} from './textMetrics';
+
+test('text wraps at spaces', () => {
+  expect(wrapText('attack the far post', 10, 50)).toEqual([
+    'attack the',
+    'far post',
+  ]);
+});
+
+test('text with no spaces wraps between characters', () => {
+  expect(wrapText('ファーポスト', 10, 40)).toEqual(['ファーポ', 'スト']);
+});
+
+test('line breaks are kept', () => {
+  expect(wrapText('one\r\n\ntwo', 10, 500)).toEqual(['one', '', 'two']);
+});
