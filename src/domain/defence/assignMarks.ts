@@ -1,125 +1,128 @@
-import {ATTACKED_GOAL_CENTER} from 'src/domain/court/court';
+import {findMinimum, getDistance} from 'src/domain/geometry/point';
+import {handOverMarks} from './handOverMarks';
 import {
-  findMinimum,
-  getDistance,
-  offsetToward,
-} from 'src/domain/geometry/point';
+  getMark,
+  getMarkingDistance,
+  hasRecentlyMarked,
+  isMarkLocked,
+  setMark,
+} from './marks';
 import type {AttackEstimate, AttackerEstimate, Defender} from './types';
 
-const HANDOVER_ADVANTAGE_M = 3;
-const HANDOVER_MIN_GAIN_M = 1;
-const HANDOVER_GOAL_SIDE_M = 3;
-const HANDOVER_LOOKAHEAD_S = 1.8;
-const HANDOVER_COOLDOWN_MS = 1000;
-const SECONDARY_DISTANCE_WEIGHT = 0.5;
+const BALL_DISTANCE_WEIGHT = 0.5;
+const MARKING_DISTANCE_WEIGHT = 0.5;
+const MARK_GOAL_DISTANCE_WEIGHT = 0.5;
+const MIN_SWITCH_GAIN_M = 3;
 
-export function findMark(
-  defender: Defender,
-  attack: AttackEstimate,
-): AttackerEstimate | undefined {
-  return attack.attackers.find(attacker => attacker.id === defender.markId);
-}
-
-/** A lower value is more dangerous. */
+/** The result is in metres, and a lower value is more dangerous. */
 function getPriority(
-  {id, position}: AttackerEstimate,
+  attacker: AttackerEstimate,
   attack: AttackEstimate,
 ): number {
-  return id === attack.holderId
-    ? 0
-    : getDistance(position, ATTACKED_GOAL_CENTER) +
-        SECONDARY_DISTANCE_WEIGHT *
-          getDistance(position, attack.holderPosition);
+  return attacker === attack.holder
+    ? -Infinity
+    : attacker.goalDistance +
+        BALL_DISTANCE_WEIGHT *
+          getDistance(attacker.position, attack.ballPosition);
 }
 
-function getMarkingDistance(
-  defender: Defender,
-  {position, velocity}: AttackerEstimate,
-): number {
-  const predictedPosition = {
-    x: position.x + HANDOVER_LOOKAHEAD_S * velocity.x,
-    y: position.y,
-  };
-  return getDistance(
-    defender.position,
-    offsetToward(predictedPosition, ATTACKED_GOAL_CENTER, HANDOVER_GOAL_SIDE_M),
-  );
-}
-
-function setMark(defender: Defender, markId: string, tMs: number): void {
-  defender.markId = markId;
-  defender.markChangedMs = tMs;
-}
-
-/** Any defender may leave its mark for a free holder; other attackers get only spare defenders. */
-function markFreeAttackers(
+/** Returns the attackers that lack a marker, most dangerous first. */
+function listFreeAttackers(
   defenders: readonly Defender[],
   attack: AttackEstimate,
-  tMs: number,
-): void {
-  const freeAttackers = attack.attackers
+): AttackerEstimate[] {
+  const markIndexes = defenders.map(({markIndex}) => markIndex);
+  return attack.attackers
     .filter(
-      attacker => !defenders.some(defender => defender.markId === attacker.id),
+      ({index, needsMarker}) => needsMarker && !markIndexes.includes(index),
     )
     .sort(
       (first, second) =>
         getPriority(first, attack) - getPriority(second, attack),
     );
-  for (const attacker of freeAttackers) {
-    const spareDefenders = defenders.filter(
-      defender => !findMark(defender, attack),
-    );
-    const candidates =
-      spareDefenders.length === 0 && attacker.id === attack.holderId
-        ? defenders
-        : spareDefenders;
-    const marker = findMinimum(candidates, defender => {
-      const mark = findMark(defender, attack);
-      const markToGoalDistance = mark
-        ? getDistance(mark.position, ATTACKED_GOAL_CENTER)
-        : 0;
-      return (
-        getMarkingDistance(defender, attacker) -
-        SECONDARY_DISTANCE_WEIGHT * markToGoalDistance
-      );
-    });
-    if (marker) {
-      setMark(marker, attacker.id, tMs);
-    }
-  }
 }
 
-function tryHandover(
-  first: Defender,
-  second: Defender,
+function findSpareDefender(
+  defenders: readonly Defender[],
+  attacker: AttackerEstimate,
+): Defender | undefined {
+  return findMinimum(
+    defenders.filter(({markIndex}) => markIndex === null),
+    defender => getMarkingDistance(defender, attacker),
+  );
+}
+
+/** Prefers a defender that is near the holder and whose own mark is far from the goal. */
+function findDefenderForHolder(
+  defenders: readonly Defender[],
+  holder: AttackerEstimate,
+  attack: AttackEstimate,
+  tMs: number,
+): Defender | undefined {
+  const candidates = defenders.filter(
+    defender => !hasRecentlyMarked(defender, holder, tMs),
+  );
+  return findMinimum(
+    candidates.length > 0 ? candidates : defenders,
+    defender =>
+      getMarkingDistance(defender, holder) -
+      MARK_GOAL_DISTANCE_WEIGHT *
+        (getMark(defender, attack)?.goalDistance ?? 0),
+  );
+}
+
+function getMarkingCost(
+  defender: Defender,
+  attacker: AttackerEstimate,
+  attack: AttackEstimate,
+): number {
+  return (
+    getPriority(attacker, attack) +
+    MARKING_DISTANCE_WEIGHT * getMarkingDistance(defender, attacker)
+  );
+}
+
+function getSwitchGain(
+  defender: Defender,
+  attacker: AttackerEstimate,
+  attack: AttackEstimate,
+): number {
+  const mark = getMark(defender, attack);
+  return mark
+    ? getMarkingCost(defender, mark, attack) -
+        getMarkingCost(defender, attacker, attack)
+    : 0;
+}
+
+/** Finds the defender that gains most by leaving its mark for `attacker`, if any gains enough. */
+function findDefenderToSwitch(
+  defenders: readonly Defender[],
+  attacker: AttackerEstimate,
+  attack: AttackEstimate,
+  tMs: number,
+): Defender | undefined {
+  const candidates = defenders.filter(
+    defender =>
+      !isMarkLocked(defender, tMs) &&
+      getSwitchGain(defender, attacker, attack) > MIN_SWITCH_GAIN_M,
+  );
+  return findMinimum(
+    candidates,
+    defender => -getSwitchGain(defender, attacker, attack),
+  );
+}
+
+/** Gives each free attacker, most dangerous first, the nearest defender that has no mark. */
+export function assignSpareDefenders(
+  defenders: readonly Defender[],
   attack: AttackEstimate,
   tMs: number,
 ): void {
-  const firstMark = findMark(first, attack);
-  const secondMark = findMark(second, attack);
-  if (
-    !firstMark ||
-    !secondMark ||
-    tMs - Math.max(first.markChangedMs, second.markChangedMs) <
-      HANDOVER_COOLDOWN_MS
-  ) {
-    return;
-  }
-  const firstGain =
-    getMarkingDistance(first, firstMark) -
-    getMarkingDistance(second, firstMark);
-  const secondGain =
-    getMarkingDistance(second, secondMark) -
-    getMarkingDistance(first, secondMark);
-  const totalGain =
-    firstGain * (firstMark.id === attack.holderId ? 2 : 1) +
-    secondGain * (secondMark.id === attack.holderId ? 2 : 1);
-  if (
-    Math.max(firstGain, secondGain) > HANDOVER_ADVANTAGE_M &&
-    totalGain > HANDOVER_MIN_GAIN_M
-  ) {
-    setMark(first, secondMark.id, tMs);
-    setMark(second, firstMark.id, tMs);
+  for (const attacker of listFreeAttackers(defenders, attack)) {
+    const marker = findSpareDefender(defenders, attacker);
+    if (marker) {
+      setMark(marker, attacker, tMs);
+    }
   }
 }
 
@@ -128,10 +131,20 @@ export function assignMarks(
   attack: AttackEstimate,
   tMs: number,
 ): void {
-  markFreeAttackers(defenders, attack, tMs);
-  defenders.forEach((first, index) => {
-    defenders
-      .slice(index + 1)
-      .forEach(second => tryHandover(first, second, attack, tMs));
-  });
+  for (const defender of defenders) {
+    if (getMark(defender, attack)?.needsMarker === false) {
+      setMark(defender, null, tMs);
+    }
+  }
+  for (const attacker of listFreeAttackers(defenders, attack)) {
+    const marker =
+      findSpareDefender(defenders, attacker) ??
+      (attacker === attack.holder
+        ? findDefenderForHolder(defenders, attacker, attack, tMs)
+        : findDefenderToSwitch(defenders, attacker, attack, tMs));
+    if (marker) {
+      setMark(marker, attacker, tMs);
+    }
+  }
+  handOverMarks(defenders, attack, tMs);
 }

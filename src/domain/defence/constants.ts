@@ -9,3 +9,5 @@ export const PRESS_LINE_Y_M: Record<Approach, number> = {
   half: 20,
   own: 13,
 };
+/** After a mark changes, its defender takes part in no handover for this long. */
+export const MARK_COOLDOWN_MS = 1000;

@@ -1,69 +1,82 @@
-import {COURT_LENGTH_M, clampToCourt} from 'src/domain/court/court';
-import type {Piece} from 'src/domain/flow/types';
-import {sampleTrack, type Track} from 'src/domain/timeline/track';
-import type {BallPhase, Timeline} from 'src/domain/timeline/types';
+import {
+  ATTACKED_GOAL_CENTER,
+  COURT_LENGTH_M,
+  clampToCourt,
+} from 'src/domain/court/court';
+import {getDistance, offsetToward} from 'src/domain/geometry/point';
+import {findFloorIndex} from 'src/domain/geometry/series';
+import {sampleTrack} from 'src/domain/timeline/track';
 import {TICK_MS, TICK_S} from './constants';
-import type {AttackEstimate, AttackerEstimate} from './types';
+import type {
+  AttackEstimate,
+  AttackerEstimate,
+  DefenceContext,
+  ScriptedPlayer,
+} from './types';
 
 const EXTRAPOLATION_S = 0.4;
+/** A run across the court is anticipated further, so that crossing runners are handed over early. */
+const LATERAL_LOOKAHEAD_S = 1.8;
+const MARKING_POINT_OFFSET_M = 3;
 
 function findHolderId(
-  phases: readonly BallPhase[],
-  tMs: number,
+  {ballPhases, ballPhaseStartsMs}: DefenceContext,
+  perceivedMs: number,
 ): string | null {
-  const phase =
-    phases.filter(candidate => candidate.startMs < tMs).pop() ?? phases[0];
-  if (!phase) {
+  const phase = ballPhases[findFloorIndex(ballPhaseStartsMs, perceivedMs)];
+  if (!phase || phase.startMs > Math.max(0, perceivedMs)) {
     return null;
   }
-  return phase.type === 'held'
-    ? phase.holderId
-    : (phase.action.targetId ?? phase.action.actorId);
+  return phase.type === 'held' ? phase.holderId : phase.action.targetId;
 }
 
 function estimateAttacker(
-  id: string,
-  track: Track,
-  tMs: number,
+  {id, isGoalkeeper, track}: ScriptedPlayer,
+  index: number,
+  holderId: string | null,
+  perceivedMs: number,
 ): AttackerEstimate {
-  const current = sampleTrack(track, tMs);
-  const previous = sampleTrack(track, tMs - TICK_MS);
-  const velocity = {
-    x: (current.x - previous.x) / TICK_S,
-    y: (current.y - previous.y) / TICK_S,
-  };
+  const current = sampleTrack(track, perceivedMs);
+  const previous = sampleTrack(track, perceivedMs - TICK_MS);
+  const velocityX = (current.x - previous.x) / TICK_S;
+  const velocityY = (current.y - previous.y) / TICK_S;
   const position = clampToCourt({
-    x: current.x + velocity.x * EXTRAPOLATION_S,
-    y: current.y + velocity.y * EXTRAPOLATION_S,
+    x: current.x + velocityX * EXTRAPOLATION_S,
+    y: current.y + velocityY * EXTRAPOLATION_S,
   });
-  return {id, position, velocity};
+  const anticipatedPosition = clampToCourt({
+    x: position.x + velocityX * LATERAL_LOOKAHEAD_S,
+    y: position.y,
+  });
+  return {
+    index,
+    position,
+    goalDistance: getDistance(position, ATTACKED_GOAL_CENTER),
+    markingPoint: offsetToward(
+      anticipatedPosition,
+      ATTACKED_GOAL_CENTER,
+      MARKING_POINT_OFFSET_M,
+    ),
+    needsMarker:
+      !isGoalkeeper || id === holderId || position.y < COURT_LENGTH_M / 2,
+  };
 }
 
-/** Extrapolates the attack from its state at `perceivedMs`. */
+/** Extrapolates the attack from its state at `perceivedMs`. A negative time gives the starting state. */
 export function estimatePositions(
-  players: readonly Piece[],
-  ballId: string,
-  timeline: Timeline,
+  context: DefenceContext,
   perceivedMs: number,
 ): AttackEstimate {
-  const holderId = findHolderId(timeline.ballPhases[ballId], perceivedMs);
-  const attackers = players.flatMap(player => {
-    const estimate = estimateAttacker(
-      player.id,
-      timeline.tracks[player.id],
-      perceivedMs,
-    );
-    const needsMarker =
-      player.type !== 'goalkeeper' ||
-      player.id === holderId ||
-      estimate.position.y < COURT_LENGTH_M / 2;
-    return needsMarker ? [estimate] : [];
-  });
-  const holder = attackers.find(attacker => attacker.id === holderId);
+  const holderId = findHolderId(context, perceivedMs);
+  const attackers = context.attackers.map((attacker, index) =>
+    estimateAttacker(attacker, index, holderId, perceivedMs),
+  );
+  const holderIndex = context.attackers.findIndex(({id}) => id === holderId);
+  const holder = holderIndex < 0 ? null : attackers[holderIndex];
   return {
     attackers,
-    holderId,
-    holderPosition:
-      holder?.position ?? sampleTrack(timeline.tracks[ballId], perceivedMs),
+    holder,
+    ballPosition:
+      holder?.position ?? sampleTrack(context.ballTrack, perceivedMs),
   };
 }

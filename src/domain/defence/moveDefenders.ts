@@ -1,13 +1,14 @@
 import {clampToCourt} from 'src/domain/court/court';
 import {getDistance, offsetToward, type Point} from 'src/domain/geometry/point';
+import {applySpeedLimits, listSpeedLimits, steerAround} from './avoidance';
 import {TICK_S} from './constants';
-import type {Defender} from './types';
+import type {Defender, Motion} from './types';
 
 const ARRIVAL_TIME_S = 0.2;
-const CLEARANCE_M = 1.8;
-const BRAKING_TIME_S = 0.25;
 const ACCELERATION_MPS2 = 20;
-const ZERO_VECTOR: Point = {x: 0, y: 0};
+const REST_SPEED_MPS = 0.05;
+const MAX_AVOIDANCE_PASS_COUNT = 4;
+export const ZERO_VELOCITY: Point = {x: 0, y: 0};
 
 function limitChange(from: Point, to: Point, maxChange: number): Point {
   return getDistance(from, to) > maxChange
@@ -15,65 +16,71 @@ function limitChange(from: Point, to: Point, maxChange: number): Point {
     : to;
 }
 
-/** Limits the closing speed toward `obstacle`, and turns the excess sideways if the target lies beyond it. */
-function avoidObstacle(
+/** Caps the speed, then the acceleration. */
+function limitVelocity(
   defender: Defender,
   velocity: Point,
-  obstacle: Point,
+  maxSpeedMps: number,
 ): Point {
-  const distance = getDistance(defender.position, obstacle);
-  if (distance === 0) {
-    return velocity;
-  }
-  const normalX = (obstacle.x - defender.position.x) / distance;
-  const normalY = (obstacle.y - defender.position.y) / distance;
-  const excessSpeed =
-    velocity.x * normalX +
-    velocity.y * normalY -
-    (distance - CLEARANCE_M) / BRAKING_TIME_S;
-  if (excessSpeed <= 0) {
-    return velocity;
-  }
-  const isTargetBeyond =
-    getDistance(defender.position, defender.target) > distance;
-  const turnSign = velocity.y * normalX - velocity.x * normalY >= 0 ? 1 : -1;
-  const lateralSpeed = isTargetBeyond ? excessSpeed * turnSign : 0;
-  return {
-    x: velocity.x - excessSpeed * normalX - lateralSpeed * normalY,
-    y: velocity.y - excessSpeed * normalY + lateralSpeed * normalX,
-  };
+  return limitChange(
+    defender.velocity,
+    limitChange(ZERO_VELOCITY, velocity, maxSpeedMps),
+    ACCELERATION_MPS2 * TICK_S,
+  );
 }
 
-/** Advances each defender by one tick. `obstacles` are the positions of all other players. */
+function computeVelocity(
+  defender: Defender,
+  players: readonly Motion[],
+  maxSpeedMps: number,
+): Point {
+  const {position, target} = defender;
+  const directVelocity = limitChange(
+    ZERO_VELOCITY,
+    {
+      x: (target.x - position.x) / ARRIVAL_TIME_S,
+      y: (target.y - position.y) / ARRIVAL_TIME_S,
+    },
+    maxSpeedMps,
+  );
+  const limits = listSpeedLimits(defender, players, maxSpeedMps);
+  let velocity = limitVelocity(
+    defender,
+    steerAround(directVelocity, limits),
+    maxSpeedMps,
+  );
+  // Capping can violate a closing speed limit again, so the two are applied alternately.
+  for (let passIndex = 0; passIndex < MAX_AVOIDANCE_PASS_COUNT; passIndex++) {
+    const safeVelocity = applySpeedLimits(velocity, limits);
+    if (safeVelocity === velocity) {
+      break;
+    }
+    velocity = limitVelocity(defender, safeVelocity, maxSpeedMps);
+  }
+  return velocity;
+}
+
+/** Advances `defenders` by one tick. They keep clear of `players`, which may include themselves. */
 export function moveDefenders(
   defenders: readonly Defender[],
-  obstacles: readonly Point[],
+  players: readonly Motion[],
   maxSpeedMps: number,
 ): void {
   for (const defender of defenders) {
-    const {position, target} = defender;
-    let velocity = limitChange(
-      ZERO_VECTOR,
-      {
-        x: (target.x - position.x) / ARRIVAL_TIME_S,
-        y: (target.y - position.y) / ARRIVAL_TIME_S,
-      },
-      maxSpeedMps,
-    );
-    for (const obstacle of [
-      ...obstacles,
-      ...defenders.map(other => other.position),
-    ]) {
-      velocity = avoidObstacle(defender, velocity, obstacle);
-    }
-    defender.velocity = limitChange(
-      defender.velocity,
-      limitChange(ZERO_VECTOR, velocity, maxSpeedMps),
-      ACCELERATION_MPS2 * TICK_S,
-    );
-    defender.position = clampToCourt({
-      x: position.x + defender.velocity.x * TICK_S,
-      y: position.y + defender.velocity.y * TICK_S,
+    const {x, y} = defender.position;
+    const velocity = computeVelocity(defender, players, maxSpeedMps);
+    const position = clampToCourt({
+      x: x + velocity.x * TICK_S,
+      y: y + velocity.y * TICK_S,
     });
+    defender.position = position;
+    defender.velocity = {
+      x: (position.x - x) / TICK_S,
+      y: (position.y - y) / TICK_S,
+    };
   }
+}
+
+export function isAtRest({velocity}: Defender): boolean {
+  return getDistance(ZERO_VELOCITY, velocity) < REST_SPEED_MPS;
 }

@@ -1,28 +1,35 @@
 import {ATTACKED_GOAL_CENTER} from 'src/domain/court/court';
 import {getDistance, offsetToward, type Point} from 'src/domain/geometry/point';
+import {sampleTrack} from 'src/domain/timeline/track';
+import type {DefenceContext} from './types';
 
 const MIN_DEPTH_M = 0.5;
 const DEPTH_PER_STEP_M = 0.04;
 const NEAR_POST_DEPTH_M = 1.3;
 const ATTACKER_CLEARANCE_M = 3.6;
 
-/** Returns the goalkeeper's position on the line from the goal to the ball. */
+/** Returns the goalkeeper's position on the line from the goal to the ball. It is constant after a shot. */
 export function positionGoalkeeper(
-  ballPosition: Point,
-  attackerPositions: readonly Point[],
-  gkDepth: number,
+  {attackers, ballTrack, settings, shotMs}: DefenceContext,
+  tMs: number,
 ): Point {
+  const sampleMs = Math.min(tMs, shotMs);
+  const ballPosition = sampleTrack(ballTrack, sampleMs);
   const ballDistance = getDistance(ballPosition, ATTACKED_GOAL_CENTER);
   const angleSine = ballDistance === 0 ? 0 : ballPosition.y / ballDistance;
-  const maxDepth = MIN_DEPTH_M + DEPTH_PER_STEP_M * gkDepth;
-  const depth = Math.min(
+  const maxDepth = MIN_DEPTH_M + DEPTH_PER_STEP_M * settings.gkDepth;
+  let depth = Math.min(
     maxDepth,
     NEAR_POST_DEPTH_M + (maxDepth - NEAR_POST_DEPTH_M) * angleSine ** 2,
-    ...attackerPositions.map(
-      position =>
-        getDistance(position, ATTACKED_GOAL_CENTER) - ATTACKER_CLEARANCE_M,
-    ),
+    ballDistance,
   );
+  for (const {track} of attackers) {
+    const goalDistance = getDistance(
+      sampleTrack(track, sampleMs),
+      ATTACKED_GOAL_CENTER,
+    );
+    depth = Math.min(depth, goalDistance - ATTACKER_CLEARANCE_M);
+  }
   return offsetToward(
     ATTACKED_GOAL_CENTER,
     ballPosition,

@@ -1,18 +1,60 @@
+import type {DefenceSettings} from 'src/domain/flow/types';
 import type {Point} from 'src/domain/geometry/point';
+import type {Track} from 'src/domain/timeline/track';
+import type {BallPhase} from 'src/domain/timeline/types';
 
-/** An attacker as the defenders perceive it. */
-export interface AttackerEstimate {
+/** A player whose whole track is known before the defence is simulated. */
+export interface ScriptedPlayer {
   readonly id: string;
+  readonly isGoalkeeper: boolean;
+  readonly track: Track;
+}
+
+export interface ScriptedDefender extends ScriptedPlayer {
+  /** False for a defender that stands at its stored position. */
+  readonly isRecorded: boolean;
+}
+
+/** The inputs that stay constant during a simulation. */
+export interface DefenceContext {
+  readonly settings: DefenceSettings;
+  readonly attackers: readonly ScriptedPlayer[];
+  readonly scriptedDefenders: readonly ScriptedDefender[];
+  /** The automatic goalkeeper. */
+  readonly goalkeeperId: string | null;
+  readonly ballTrack: Track;
+  readonly ballPhases: readonly BallPhase[];
+  readonly ballPhaseStartsMs: readonly number[];
+  readonly reactionMs: number;
+  /** Outfield defenders stand still until this time: the kick of a restart, or 0, plus reactionMs. */
+  readonly releaseMs: number;
+  /** Infinity if the ball is never shot. */
+  readonly shotMs: number;
+}
+
+/** A position in metres and a velocity in metres per second. */
+export interface Motion {
   readonly position: Point;
   readonly velocity: Point;
 }
 
+/** An attacker as the defenders perceive it. */
+export interface AttackerEstimate {
+  /** The index in DefenceContext.attackers. */
+  readonly index: number;
+  readonly position: Point;
+  readonly goalDistance: number;
+  /** The point to which a defender's distance is measured when marks are assigned. */
+  readonly markingPoint: Point;
+  readonly needsMarker: boolean;
+}
+
 export interface AttackEstimate {
-  /** The attackers that need a marker. */
   readonly attackers: readonly AttackerEstimate[];
-  /** The holder, or the receiver of a pass in flight. */
-  readonly holderId: string | null;
-  readonly holderPosition: Point;
+  /** The holder, or the receiver of a pass in flight. Null while the ball is loose. */
+  readonly holder: AttackerEstimate | null;
+  /** The position of `holder`, or of the loose ball. */
+  readonly ballPosition: Point;
 }
 
 /** The mutable state of an automatic outfield defender. */
@@ -21,6 +63,17 @@ export interface Defender {
   position: Point;
   velocity: Point;
   target: Point;
-  markId: string | null;
-  markChangedMs: number;
+  /** An index in DefenceContext.attackers. */
+  markIndex: number | null;
+  /** Until this time, the defender leaves its mark only for an unmarked holder. */
+  markLockedUntilMs: number;
+  /** Keyed by attacker index: when the defender last stopped marking that attacker. */
+  readonly markEndTimesMs: Map<number, number>;
+}
+
+/** The interval in which a block keeps a defender from moving. */
+export interface Hold {
+  readonly defenderId: string;
+  readonly startMs: number;
+  readonly endMs: number;
 }

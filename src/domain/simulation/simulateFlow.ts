@@ -2,6 +2,7 @@ import {
   simulateDefence,
   type MarkHistory,
 } from 'src/domain/defence/simulateDefence';
+import type {Hold} from 'src/domain/defence/types';
 import type {FlowContent} from 'src/domain/flow/types';
 import {computeTimeline} from 'src/domain/timeline/computeTimeline';
 import type {Track} from 'src/domain/timeline/track';
@@ -15,6 +16,7 @@ export interface Simulation {
   /** Keyed by piece id, for every piece. */
   readonly tracks: Readonly<Record<string, Track>>;
   readonly marks: MarkHistory;
+  readonly holds: readonly Hold[];
 }
 
 function simulateUntil(flow: FlowContent, maxTimeMs: number): Simulation {
@@ -25,6 +27,7 @@ function simulateUntil(flow: FlowContent, maxTimeMs: number): Simulation {
     durationMs: Math.max(timeline.durationMs, defence.durationMs),
     tracks: {...timeline.tracks, ...defence.tracks},
     marks: defence.marks,
+    holds: defence.holds,
   };
 }
 
