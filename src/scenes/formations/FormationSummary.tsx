@@ -1,0 +1,46 @@
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {CourtThumbnail} from 'src/components/CourtThumbnail';
+import {Text} from 'src/components/Text';
+import type {Formation} from 'src/domain/flow/types';
+import {createTacticsFlow} from 'src/domain/presets/createTacticsFlow';
+import {styles} from './styles';
+
+const THUMBNAIL_SIZE = 92;
+
+interface Props {
+  readonly formation: Formation;
+  readonly subtitle: string;
+  /** The button on the right. */
+  readonly children?: ReactNode;
+}
+
+export function FormationSummary({
+  formation,
+  subtitle,
+  children,
+}: Props): ReactElement {
+  const flow = useMemo(
+    () =>
+      createTacticsFlow({
+        title: formation.name,
+        formation,
+        defenceMode: 'none',
+      }),
+    [formation],
+  );
+  return (
+    <View style={styles.summary}>
+      <CourtThumbnail flow={flow} size={THUMBNAIL_SIZE} />
+      <View style={styles.texts}>
+        <Text variant="subheading" numberOfLines={3}>
+          {formation.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
