@@ -1,4 +1,19 @@
 export const purchases = {
+  store: {
+    title: 'Store',
+    free: {
+      title: 'Room for every play',
+      message:
+        "Notes are always free, and flows that you receive don't count toward the limit.",
+    },
+    unlimited: {
+      title: 'Everything is unlocked',
+      message: 'Thank you for supporting Paralela.',
+    },
+    usage: '%{used} of %{max} free flows used',
+    footnote:
+      'No subscription. Purchases belong to your store account, so you can restore them on a new device.',
+  },
   reasons: {
     flowLimit: {
       title: 'Your playbook is full',
