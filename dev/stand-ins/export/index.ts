@@ -2,6 +2,10 @@ import {readSwitch} from 'dev/stand-ins/switches';
 import {createId} from 'src/domain/createId';
 import type {Services} from 'src/services';
 import {createPreviewExporter, decodeBase64} from './createPreviewExporter';
+import {createPreviewRasterizer} from './createPreviewRasterizer';
+
+/** Chromium drops downloads beyond ten in a second. */
+const DOWNLOAD_INTERVAL_MS = 150;
 
 type ExportServices = Pick<
   Services,
@@ -12,7 +16,7 @@ type ExportServices = Pick<
 export function createPreviewExportServices(): ExportServices {
   const files = new Map<string, Blob>();
 
-  function downloadFile(path: string): void {
+  async function downloadFile(path: string): Promise<void> {
     const href = URL.createObjectURL(
       new Blob([files.get(path) as Blob], {type: 'application/octet-stream'}),
     );
@@ -20,16 +24,13 @@ export function createPreviewExportServices(): ExportServices {
       href,
       download: path.split('/').pop(),
     }).click();
+    await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
     URL.revokeObjectURL(href);
   }
 
   return {
     exporter: createPreviewExporter(files),
-    svgRasterizer: {
-      getLayoutSize: pixelSize => pixelSize,
-      capturePng: (svg, pixelSize) =>
-        new Promise(resolve => svg.toDataURL(resolve, pixelSize)),
-    },
+    svgRasterizer: createPreviewRasterizer(),
     fileSharing: {
       createCachePath: async fileName => `${createId()}/${fileName}`,
       writeFile: async (path, content, encoding) => {
@@ -38,7 +39,11 @@ export function createPreviewExportServices(): ExportServices {
           encoding === 'base64' ? decodeBase64(content) : new Blob([content]),
         );
       },
-      shareFiles: async paths => paths.forEach(downloadFile),
+      async shareFiles(paths) {
+        for (const path of paths) {
+          await downloadFile(path);
+        }
+      },
       clearCache: async () => files.clear(),
     },
     photoLibrary: {
@@ -47,7 +52,7 @@ export function createPreviewExportServices(): ExportServices {
         if (readSwitch('photos') === 'denied') {
           return 'denied';
         }
-        downloadFile(path);
+        await downloadFile(path);
         return 'saved';
       },
     },

@@ -1,3 +1,5 @@
+import type {ReactElement} from 'react';
+import type {Size} from 'src/domain/court/layout';
 import type {Flow} from 'src/domain/flow/types';
 import type {Note} from 'src/domain/library/types';
 import type {Moment} from 'src/domain/playback/schedule';
@@ -17,3 +19,26 @@ export interface NoteSubject {
 }
 
 export type ShareSubject = FlowSubject | NoteSubject;
+
+export type MediaFormat = 'video' | 'image' | 'stepSheet' | 'planSheet';
+export type FileFormat = 'flowFile' | 'noteFile';
+export type ExportFormat = MediaFormat | FileFormat;
+
+/** SVG elements to rasterise. */
+export interface Drawing {
+  readonly element: ReactElement;
+  /** The size of the viewBox. */
+  readonly size: Size;
+  /** Pixels per viewBox unit. It is reduced if the bitmap would be too large. */
+  readonly scale: number;
+}
+
+/** A finished video, or the pages of a picture, in the cache directory. */
+export interface ExportedMedia {
+  readonly format: MediaFormat;
+  readonly paths: readonly string[];
+  /** The first page, or the video's last frame. */
+  readonly preview: Size & {readonly pngBase64: string};
+  /** Set for a video. */
+  readonly durationMs?: number;
+}

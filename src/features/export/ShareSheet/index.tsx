@@ -1,27 +1,35 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Sheet} from 'src/components/Sheet';
-import {Text} from 'src/components/Text';
+import {CaptureHost} from 'src/features/export/capture/CaptureHost';
+import {useDrawingCapture} from 'src/features/export/capture/useDrawingCapture';
 import type {ShareSubject} from 'src/features/export/types';
-import {useTranslation} from 'src/i18n';
+import {ShareContent} from './ShareContent';
 
 export type {ShareSubject};
 
 interface Props {
-  /** Null closes the sheet. */
+  /** Null closes the sheet, which cancels a running export. */
   readonly subject: ShareSubject | null;
   readonly onClose: () => void;
 }
 
 export function ShareSheet({subject, onClose}: Props): ReactElement {
-  const t = useTranslation();
+  const {mountRequest, captureDrawing} = useDrawingCapture();
+  // Held outside the sheet's content, so that reopening the sheet does not bring the names back.
+  const [isNumbersOnly, setIsNumbersOnly] = useState(false);
   return (
-    <Sheet
-      isOpen={subject !== null}
-      onClose={onClose}
-      title={t('common.share')}>
-      <Text color="textSecondary">
-        {subject?.type === 'flow' ? subject.flow.title : subject?.note.title}
-      </Text>
-    </Sheet>
+    <>
+      <CaptureHost request={mountRequest} />
+      <Sheet isOpen={subject !== null} onClose={onClose}>
+        {subject && (
+          <ShareContent
+            subject={subject}
+            captureDrawing={captureDrawing}
+            isNumbersOnly={isNumbersOnly}
+            onToggleNumbersOnly={() => setIsNumbersOnly(isOn => !isOn)}
+          />
+        )}
+      </Sheet>
+    </>
   );
 }
