@@ -17,18 +17,45 @@ interface Props {
   readonly size: number;
 }
 
-/** The starting positions and first paths of a flow, in a square of `size` points. */
-export const CourtThumbnail = memo(function CourtThumbnailView({
-  flow,
-  size,
-}: Props): ReactElement {
-  const simulation = simulateStart(flow);
+/** Returns only the content that affects a thumbnail. */
+function pickDrawnContent(flow: FlowContent): FlowContent {
+  return {
+    kind: flow.kind,
+    setPlay: flow.setPlay,
+    defenceMode: flow.defenceMode,
+    ballTimingMode: flow.ballTimingMode,
+    viewRange: flow.viewRange,
+    gridOn: false,
+    pieces: flow.pieces,
+    actions: flow.actions.slice(0, THUMBNAIL_PATH_COUNT),
+    defenceSettings: flow.defenceSettings,
+    defenderTracks: flow.defenderTracks.map(track => ({
+      ...track,
+      keyframes: track.keyframes.slice(0, 1),
+    })),
+    annotations: [],
+  };
+}
+
+/** Compares by value, because each database query returns new objects. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.size === next.size &&
+    (previous.flow === next.flow ||
+      JSON.stringify(pickDrawnContent(previous.flow)) ===
+        JSON.stringify(pickDrawnContent(next.flow)))
+  );
+}
+
+function CourtThumbnailView({flow, size}: Props): ReactElement {
+  const content = pickDrawnContent(flow);
+  const simulation = simulateStart(content);
   const layout = computeCourtLayout({
     width: size,
     height: size,
-    viewRange: flow.viewRange,
+    viewRange: content.viewRange,
     minPieceRadius:
-      size * MIN_PIECE_RADIUS_SHARE * (flow.viewRange === 'full' ? 0.7 : 1),
+      size * MIN_PIECE_RADIUS_SHARE * (content.viewRange === 'full' ? 0.7 : 1),
   });
   return (
     <View aria-hidden style={[styles.frame, {width: size, height: size}]}>
@@ -36,10 +63,13 @@ export const CourtThumbnail = memo(function CourtThumbnailView({
         <CourtDiagram
           layout={layout}
           paths={listPaths(simulation.timeline, 0, THUMBNAIL_PATH_COUNT)}
-          sprites={buildSprites(flow, simulation)}
+          sprites={buildSprites(content, simulation)}
           tMs={0}
         />
       </Svg>
     </View>
   );
-});
+}
+
+/** The starting positions and first paths of a flow, in a square of `size` points. */
+export const CourtThumbnail = memo(CourtThumbnailView, arePropsEqual);

@@ -1,5 +1,5 @@
 import {normalizeSearchText} from 'src/domain/text';
-import type {LibraryItem, Note} from './types';
+import type {Folder, LibraryItem, Note} from './types';
 
 export interface LibraryQuery {
   readonly searchText: string;
@@ -31,6 +31,37 @@ export function buildSearchIndex(item: LibraryItem | Note): string {
 
 export function splitSearchTerms(searchText: string): string[] {
   return normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+}
+
+export function hasTextOrTagFilter(query: LibraryQuery): boolean {
+  return query.tags.length > 0 || splitSearchTerms(query.searchText).length > 0;
+}
+
+export function isSameQuery(
+  first: LibraryQuery,
+  second: LibraryQuery,
+): boolean {
+  return (
+    first.searchText === second.searchText &&
+    first.folderId === second.folderId &&
+    first.tags.length === second.tags.length &&
+    first.tags.every(tag => second.tags.includes(tag))
+  );
+}
+
+/** Drops the folder and the tags of `query` that are not in `folders` and `knownTags`. */
+export function removeMissingFilters(
+  query: LibraryQuery,
+  folders: readonly Folder[],
+  knownTags: readonly string[],
+): LibraryQuery {
+  return {
+    ...query,
+    folderId: folders.some(({id}) => id === query.folderId)
+      ? query.folderId
+      : null,
+    tags: query.tags.filter(tag => knownTags.includes(tag)),
+  };
 }
 
 function matchesQuery(item: LibraryItem, query: LibraryQuery): boolean {

@@ -1,71 +1,81 @@
 import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useMemo} from 'react';
-import {
-  selectFlowDrafts,
-  selectNoteDrafts,
-} from 'src/data/redux/drafts/draftsSlice';
-import {useAppSelector} from 'src/data/redux/hooks';
-import {itemsApi} from 'src/data/redux/library/itemsApi';
+import {useEffect, useMemo, useState} from 'react';
+import {PAGE_SIZE, itemsApi} from 'src/data/redux/library/itemsApi';
 import type {Flow} from 'src/domain/flow/types';
-import {mergeDrafts, type LibraryQuery} from 'src/domain/library/query';
-import type {LibraryItem, Note} from 'src/domain/library/types';
+import type {FlowOrNote} from 'src/domain/library/items';
+import {
+  isSameQuery,
+  mergeDrafts,
+  type LibraryQuery,
+} from 'src/domain/library/query';
+import type {LibraryItemKind} from 'src/domain/library/types';
 import type {ItemList} from 'src/repositories';
+import {useListDrafts} from './useListDrafts';
 
 export interface PagedList<Item> extends ItemList<Item> {
   readonly status: 'loading' | 'error' | 'ready';
+  /** The query that `items` match. It is the previous query until a new one has loaded. */
+  readonly loadedQuery: LibraryQuery;
   loadMore(): void;
   retry(): void;
 }
 
-interface PagedQueryResult<Item> {
-  readonly data?: {readonly pages: readonly ItemList<Item>[]};
-  readonly isError: boolean;
-  readonly isUninitialized: boolean;
-  readonly hasNextPage: boolean;
-  fetchNextPage(): unknown;
-  refetch(): unknown;
-}
+const {useInfiniteQueryState, useInfiniteQuerySubscription} =
+  itemsApi.endpoints.listItems;
 
-function usePagedList<Item extends LibraryItem>(
-  result: PagedQueryResult<Item>,
-  drafts: Readonly<Record<string, Item>>,
+/** Lists the stored and the unsaved matches of `query`. `kind` must not change between renders. */
+export function useItemList(
+  kind: LibraryItemKind,
   query: LibraryQuery,
-): PagedList<Item> {
-  const pages = result.data?.pages;
+): PagedList<FlowOrNote> {
+  // A covered scene stops querying, so that autosave does not reload its list.
+  const listArguments = useIsFocused() ? {kind, query} : skipToken;
+  const {data, currentData, isError, isFetching, hasNextPage} =
+    useInfiniteQueryState(listArguments);
+  const drafts = useListDrafts(kind, currentData === undefined);
+  const pages = data?.pages;
+  const loadedQuery = pages?.[0].query ?? query;
   const list = useMemo(
     () => ({
       items: mergeDrafts(
         pages?.flatMap(page => page.items) ?? [],
         drafts,
-        query,
+        loadedQuery,
       ),
       unreadableItems: pages?.flatMap(page => page.unreadableItems) ?? [],
     }),
-    [pages, drafts, query],
+    [pages, drafts, loadedQuery],
   );
+
+  // When the scene regains focus it reloads as many rows as it had, which keeps the scroll offset.
+  const lastRange = isSameQuery(loadedQuery, query) && data?.pageParams.at(-1);
+  const limit = lastRange ? lastRange.offset + lastRange.limit : PAGE_SIZE;
+  const {fetchNextPage, refetch} = useInfiniteQuerySubscription(listArguments, {
+    initialPageParam: {offset: 0, limit},
+  });
+
+  // RTK Query ignores fetchNextPage during another fetch, so the request waits for that to end.
+  const [isPageRequested, setIsPageRequested] = useState(false);
+  useEffect(() => {
+    if (isPageRequested && !isFetching) {
+      setIsPageRequested(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [isPageRequested, isFetching, hasNextPage, fetchNextPage]);
+
   const loadedStatus = pages ? 'ready' : 'loading';
   return {
     ...list,
-    status: result.isError ? 'error' : loadedStatus,
-    loadMore: () =>
-      result.hasNextPage && !result.isUninitialized && result.fetchNextPage(),
-    retry: result.refetch,
+    status: isError ? 'error' : loadedStatus,
+    loadedQuery,
+    loadMore: () => setIsPageRequested(hasNextPage),
+    retry: () => refetch(),
   };
 }
 
-// A scene that another one covers stops querying, so that autosave does not reload its list.
-
 export function useFlowList(query: LibraryQuery): PagedList<Flow> {
-  const result = itemsApi.useListFlowsInfiniteQuery(
-    useIsFocused() ? query : skipToken,
-  );
-  return usePagedList(result, useAppSelector(selectFlowDrafts), query);
-}
-
-export function useNoteList(query: LibraryQuery): PagedList<Note> {
-  const result = itemsApi.useListNotesInfiniteQuery(
-    useIsFocused() ? query : skipToken,
-  );
-  return usePagedList(result, useAppSelector(selectNoteDrafts), query);
+  return useItemList('flow', query) as PagedList<Flow>;
 }

@@ -1,19 +1,101 @@
-import type {Flow} from 'src/domain/flow/types';
-import {UNFILTERED_QUERY} from 'src/domain/library/query';
-import {useFlowList, type PagedList} from 'src/features/library/useItemList';
+import {useCallback} from 'react';
+import {Keyboard} from 'react-native';
+import {noteDrafted} from 'src/data/redux/drafts/draftsSlice';
+import {useAppDispatch} from 'src/data/redux/hooks';
+import {refreshQueries} from 'src/data/redux/library/libraryApi';
+import {
+  createEmptyNote,
+  isNote,
+  type FlowOrNote,
+} from 'src/domain/library/items';
+import {hasTextOrTagFilter} from 'src/domain/library/query';
+import type {LibraryItemKind} from 'src/domain/library/types';
+import {useItemList, type PagedList} from 'src/features/library/useItemList';
+import {useFlowCreation} from 'src/features/purchases/useFlowCreation';
+import {useTranslation} from 'src/i18n';
 import {useAppNavigation} from 'src/navigation/routes';
+import {
+  useLibraryFilters,
+  type LibraryFilters,
+} from './filter-bar/useLibraryFilters';
+import {useHomeSheets, type HomeSheets} from './sheets/useHomeSheets';
+import {useDeletion, type Deletion} from './useDeletion';
+
+type HomeStatus = 'loading' | 'error' | 'empty' | 'noResults' | 'ready';
 
 interface HomeViewModel {
-  readonly flows: PagedList<Flow>;
-  openFlow(flow: Flow): void;
-  openNewFlow(): void;
+  readonly status: HomeStatus;
+  readonly filters: LibraryFilters;
+  readonly list: PagedList<FlowOrNote>;
+  readonly sheets: HomeSheets;
+  readonly deletion: Deletion;
+  readonly createLabel: string;
+  createItem(): void;
+  openItem(item: FlowOrNote): void;
+  openSamples(): void;
+  retry(): void;
 }
 
-export function useHomeViewModel(): HomeViewModel {
+function getListStatus(list: PagedList<FlowOrNote>): HomeStatus {
+  const {status, items, unreadableItems, loadedQuery} = list;
+  if (status !== 'ready' || items.length + unreadableItems.length > 0) {
+    return status;
+  }
+  return loadedQuery.folderId !== null || hasTextOrTagFilter(loadedQuery)
+    ? 'noResults'
+    : 'empty';
+}
+
+export function useHomeViewModel(kind: LibraryItemKind): HomeViewModel {
+  const t = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const creation = useFlowCreation();
+  const filters = useLibraryFilters(kind);
+  const list = useItemList(kind, filters.query);
+  const sheets = useHomeSheets(kind, filters, creation);
+  const deletion = useDeletion(kind);
+  const {folderId} = filters.query;
+
+  const openItem = useCallback(
+    (item: FlowOrNote) => {
+      Keyboard.dismiss();
+      if (isNote(item)) {
+        navigation.navigate('NoteEditor', {noteId: item.id});
+      } else {
+        navigation.navigate('Board', {flowId: item.id});
+      }
+    },
+    [navigation],
+  );
+
+  async function createItem(): Promise<void> {
+    // The scene still receives taps while it animates out, but it has lost focus by then.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    Keyboard.dismiss();
+    if (kind === 'note') {
+      const note = createEmptyNote(t('home.defaultNoteTitle'), folderId);
+      dispatch(noteDrafted(note));
+      openItem(note);
+    } else {
+      navigation.navigate('NewFlow', {folderId});
+    }
+    // The search text and the tags would hide the new item on return.
+    filters.clearTextAndTags();
+  }
+
   return {
-    flows: useFlowList(UNFILTERED_QUERY),
-    openFlow: flow => navigation.navigate('Board', {flowId: flow.id}),
-    openNewFlow: () => navigation.navigate('NewFlow'),
+    status: filters.hasError ? 'error' : getListStatus(list),
+    filters,
+    list,
+    sheets,
+    deletion,
+    createLabel: t(kind === 'flow' ? 'home.newFlow' : 'home.newNote'),
+    createItem,
+    openItem,
+    openSamples: () => navigation.navigate('Samples', {kind: 'practice'}),
+    retry: () => dispatch(refreshQueries()),
   };
 }

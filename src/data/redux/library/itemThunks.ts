@@ -1,5 +1,6 @@
 import {
   flowDrafted,
+  noteDrafted,
   selectFlowDrafts,
   selectNoteDrafts,
 } from 'src/data/redux/drafts/draftsSlice';
@@ -8,6 +9,8 @@ import {selectPreferences} from 'src/data/redux/preferences/preferencesSlice';
 import type {AppThunk} from 'src/data/redux/types';
 import type {Flow} from 'src/domain/flow/types';
 import {canCreateFlow} from 'src/domain/library/entitlement';
+import {isNote, type FlowOrNote} from 'src/domain/library/items';
+import {UNFILTERED_QUERY, mergeDrafts} from 'src/domain/library/query';
 import type {LibraryItem, Note} from 'src/domain/library/types';
 import type {ItemRepository} from 'src/repositories';
 import {refreshQueries} from './libraryApi';
@@ -61,6 +64,41 @@ export function addOwnFlow(flow: Flow): AppThunk<Promise<boolean>> {
       }
       return isAllowed;
     });
+}
+
+export type ItemChanges = Partial<
+  Pick<LibraryItem, 'pinned' | 'folderId' | 'tags'>
+>;
+
+/** Drafts the newest version of `item` with `changes`. updatedAt is kept, so that the list order is too. */
+export function updateItem(
+  item: FlowOrNote,
+  changes: ItemChanges,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (isNote(item)) {
+      const notes = await dispatch(loadNotes([item.id]));
+      notes.forEach(note => dispatch(noteDrafted({...note, ...changes})));
+    } else {
+      const flows = await dispatch(loadFlows([item.id]));
+      flows.forEach(flow => dispatch(flowDrafted({...flow, ...changes})));
+    }
+  };
+}
+
+/** Returns the titles of the notes, saved or not, that have an entry for `flowId`. */
+export function listNoteTitlesByFlow(
+  flowId: string,
+): AppThunk<Promise<string[]>> {
+  return async (_dispatch, getState, {repositories}) => {
+    const drafts = selectNoteDrafts(getState());
+    const {items, unreadableItems} =
+      await repositories.notes.listByFlow(flowId);
+    const notes = mergeDrafts(items, drafts, UNFILTERED_QUERY).filter(note =>
+      note.entries.some(entry => entry.flowId === flowId),
+    );
+    return [...notes, ...unreadableItems].map(note => note.title);
+  };
 }
 
 export function deleteFlow(flowId: string): AppThunk<Promise<void>> {

@@ -1,47 +1,55 @@
-import type {Flow} from 'src/domain/flow/types';
+import type {FlowOrNote} from 'src/domain/library/items';
 import type {LibraryQuery} from 'src/domain/library/query';
-import type {Note} from 'src/domain/library/types';
-import type {ItemList} from 'src/repositories';
+import type {LibraryItemKind} from 'src/domain/library/types';
+import type {ItemList, PageRange} from 'src/repositories';
 import {libraryApi} from './libraryApi';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
-/** A page parameter is the offset of the page's first row. */
-const infiniteQueryOptions = {
-  initialPageParam: 0,
-  getNextPageParam: (
-    {items, unreadableItems}: ItemList<unknown>,
-    _pages: unknown,
-    offset: number,
-  ): number | undefined =>
-    items.length + unreadableItems.length < PAGE_SIZE
-      ? undefined
-      : offset + PAGE_SIZE,
-};
+const REPOSITORY_NAMES = {flow: 'flows', note: 'notes'} as const;
+const CACHE_TAGS = {flow: 'Flow', note: 'Note'} as const;
+
+interface ListArguments {
+  readonly kind: LibraryItemKind;
+  readonly query: LibraryQuery;
+}
+
+interface ItemPage extends ItemList<FlowOrNote> {
+  /** The query that produced this page. */
+  readonly query: LibraryQuery;
+}
 
 export const itemsApi = libraryApi.injectEndpoints({
   endpoints: build => ({
-    listFlows: build.infiniteQuery<ItemList<Flow>, LibraryQuery, number>({
-      infiniteQueryOptions,
+    listItems: build.infiniteQuery<ItemPage, ListArguments, PageRange>({
+      infiniteQueryOptions: {
+        initialPageParam: {offset: 0, limit: PAGE_SIZE},
+        getNextPageParam: (
+          {items, unreadableItems},
+          _pages,
+          {offset, limit},
+        ) =>
+          items.length + unreadableItems.length < limit
+            ? undefined
+            : {offset: offset + limit, limit: PAGE_SIZE},
+      },
       query:
-        ({queryArg, pageParam}) =>
-        ({repositories}) =>
-          repositories.flows.list(queryArg, {
-            offset: pageParam,
-            limit: PAGE_SIZE,
-          }),
-      providesTags: ['Flow'],
+        ({queryArg: {kind, query}, pageParam}) =>
+        async ({repositories}) => ({
+          ...(await repositories[REPOSITORY_NAMES[kind]].list(
+            query,
+            pageParam,
+          )),
+          query,
+        }),
+      providesTags: (_result, _error, {kind}) => [CACHE_TAGS[kind]],
     }),
-    listNotes: build.infiniteQuery<ItemList<Note>, LibraryQuery, number>({
-      infiniteQueryOptions,
+    listTags: build.query<string[], LibraryItemKind>({
       query:
-        ({queryArg, pageParam}) =>
+        kind =>
         ({repositories}) =>
-          repositories.notes.list(queryArg, {
-            offset: pageParam,
-            limit: PAGE_SIZE,
-          }),
-      providesTags: ['Note'],
+          repositories[REPOSITORY_NAMES[kind]].listTags(),
+      providesTags: (_result, _error, kind) => [CACHE_TAGS[kind]],
     }),
     countOwnFlows: build.query<number, readonly string[]>({
       query:
