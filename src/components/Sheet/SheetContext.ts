@@ -1,4 +1,4 @@
 import {createContext} from 'react';
 
-/** True inside a sheet, where a text input must tell the sheet about the keyboard. */
-export const SheetContext = createContext<boolean>(false);
+/** The state of the enclosing sheet, or null outside any sheet. */
+export const SheetContext = createContext<'opening' | 'open' | null>(null);

@@ -1,8 +1,10 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {
+  useCallback,
   useEffect,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -63,6 +65,9 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  // The backdrop closes the sheet only once it is up, so that the second tap of a double tap is ignored.
+  const [hasOpened, setHasOpened] = useState(false);
+  const handleChange = useCallback(() => setHasOpened(true), []);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: animatedIndex.get() + 1,
@@ -101,7 +106,7 @@ export function SheetPanel({
             !isOpen && styles.untouchable,
             backdropStyle,
           ]}>
-          {isOpen && (
+          {isOpen && hasOpened && (
             <Pressable
               role="button"
               aria-label={t('common.close')}
@@ -125,6 +130,7 @@ export function SheetPanel({
         enablePanDownToClose={isDismissible}
         enableContentPanningGesture={isContentDraggable}
         keyboardBlurBehavior="restore"
+        onChange={handleChange}
         onClose={isOpen ? onClose : undefined}
         containerStyle={margins}
         backgroundComponent={SheetBackground}
@@ -142,7 +148,9 @@ export function SheetPanel({
                 {title}
               </Text>
             )}
-            <SheetContext value>{children}</SheetContext>
+            <SheetContext value={hasOpened ? 'open' : 'opening'}>
+              {children}
+            </SheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

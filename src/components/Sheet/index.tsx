@@ -1,5 +1,5 @@
 import {Portal} from '@gorhom/portal';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useId, useRef, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {SHEET_ANIMATION_MS, SheetPanel, type SheetProps} from './SheetPanel';
 
@@ -9,6 +9,7 @@ import {SHEET_ANIMATION_MS, SheetPanel, type SheetProps} from './SheetPanel';
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const {isOpen} = props;
+  const sheetId = useId();
   const [isClosing, setIsClosing] = useState(false);
   const [opening, setOpening] = useState({isOpen, count: 0});
   // The last open props stay on screen while the sheet closes, whatever happens to their data.
@@ -40,7 +41,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   return (
     <Portal>
       <SheetPanel
-        key={opening.count}
+        key={`${sheetId}-${opening.count}`}
         {...(isOpen ? props : lastOpenPropsRef.current)}
         isOpen={isOpen}
       />

@@ -1,5 +1,12 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   TextInput,
   View,
@@ -30,12 +37,23 @@ export function TextField({
   error,
   trailing,
   style,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
+  const sheetState = useContext(SheetContext);
+  const Input = sheetState ? BottomSheetTextInput : TextInput;
+  const inputRef = useRef<Pick<TextInput, 'focus'> | null | undefined>(null);
+  // A keyboard that rises while a sheet is still opening leaves the sheet misplaced.
+  const shouldFocus = autoFocus && sheetState !== 'opening';
+
+  useEffect(() => {
+    if (shouldFocus) {
+      inputRef.current?.focus();
+    }
+  }, [shouldFocus]);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -51,6 +69,9 @@ export function TextField({
         ]}>
         {icon && <Icon name={icon} color="textSecondary" />}
         <Input
+          ref={(input: typeof inputRef.current) => {
+            inputRef.current = input;
+          }}
           aria-label={label}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
