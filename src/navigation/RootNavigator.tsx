@@ -10,9 +10,12 @@ import {
 } from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
 import {ErrorBoundary} from 'src/components/ErrorBoundary';
+import {useAppSelector} from 'src/data/redux/hooks';
+import {selectPreferences} from 'src/data/redux/preferences/preferencesSlice';
 import {useIncomingFiles} from 'src/features/import/useIncomingFiles';
 import {useOwnershipSync} from 'src/features/purchases/useOwnershipSync';
 import {BoardScene} from 'src/scenes/board';
+import {TutorialScene} from 'src/scenes/board/tutorial';
 import {FormationsScene} from 'src/scenes/formations';
 import {HomeScene} from 'src/scenes/home';
 import {ImportScene} from 'src/scenes/import';
@@ -55,6 +58,9 @@ function renderSceneLayout({
 export function RootNavigator(): ReactElement {
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
+  const isTutorialDone = useAppSelector(
+    state => selectPreferences(state).tutorialDone,
+  );
   useOwnershipSync();
   useIncomingFiles(isReady ? navigation : null);
   return (
@@ -64,9 +70,15 @@ export function RootNavigator(): ReactElement {
       theme={THEME}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
+        initialRouteName={isTutorialDone ? 'Home' : 'Tutorial'}
         screenOptions={{headerShown: false}}
         screenLayout={renderSceneLayout}>
         <Stack.Screen name="Home" component={HomeScene} />
+        <Stack.Screen
+          name="Tutorial"
+          component={TutorialScene}
+          options={COURT_OPTIONS}
+        />
         <Stack.Screen name="NewFlow" component={NewFlowScene} />
         <Stack.Screen
           name="Board"

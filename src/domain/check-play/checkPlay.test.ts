@@ -14,6 +14,7 @@ function checkPass(
     passStyle = 'driven',
     pinned = false,
     settings = {},
+    holds = [],
     defenceMode = 'manual',
   } = {},
 ) {
@@ -41,7 +42,7 @@ function checkPass(
     },
     [passTo('red-2', {passStyle})],
   );
-  return checkPlay(flow, simulateFlow(flow))[0];
+  return checkPlay(flow, {...simulateFlow(flow), holds})[0];
 }
 
 // For a defender h metres from the lane, level with the point s metres along it, the smallest margin is
@@ -64,6 +65,11 @@ test('a slower reaction adds its difference to the margin', () => {
   expect(
     checkPass({x: 10, y: 8}, {settings: {reactionS: 0.5}}).marginS,
   ).toBeCloseTo(0.272, 2);
+});
+
+test('a defender held by a block starts when the hold ends', () => {
+  const holds = [{defenderId: 'defender', startMs: 0, endMs: 800}];
+  expect(checkPass({x: 10, y: 8}, {holds}).marginS).toBeCloseTo(0.572, 2);
 });
 
 test('a faster defender blocks a risky pass', () => {

@@ -84,12 +84,17 @@ function listInterceptors(
   return getVisiblePieces(flow)
     .filter(piece => isDefendingPlayer(flow, piece))
     .map(({id, pinned}) => {
+      const hold = simulation.holds.find(
+        ({defenderId, startMs, endMs}) =>
+          defenderId === id && startMs <= kickMs && kickMs < endMs,
+      );
+      const heldS = hold ? (hold.endMs - kickMs) / 1000 : 0;
       const isStationary =
         pinned ||
         (flow.defenceMode === 'manual' && !hasDefenderTrack(flow, id));
       return {
         position: sampleTrack(simulation.tracks[id], kickMs),
-        delayS: isStationary ? Infinity : reactionS,
+        delayS: isStationary ? Infinity : Math.max(reactionS, heldS),
         speedMps: speed * BASE_SPEED_MPS,
       };
     });
@@ -151,10 +156,10 @@ export function checkPlay(
 }
 
 /** Returns `flow` with an automatic defence that uses `approach`. */
-export function applyApproach(
-  flow: FlowContent,
+export function applyApproach<Content extends FlowContent>(
+  flow: Content,
   approach: Approach,
-): FlowContent {
+): Content {
   return {...updateDefenceSettings(flow, {approach}), defenceMode: 'auto'};
 }
 

@@ -1,6 +1,7 @@
-import {useEffect, useLayoutEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
+import {useLatestRef} from 'src/components/useLatestRef';
 import {evaluateSeries, type Series} from 'src/domain/geometry/series';
 import {getActionIndexAt} from 'src/domain/playback/schedule';
 
@@ -39,11 +40,7 @@ export function useCursorClock(
   // A run ends when the id changes. The ref discards events that a replaced run had already sent.
   const activeRunId = useSharedValue(0);
   const runIdRef = useRef(0);
-  const listenersRef = useRef(listeners);
-
-  useLayoutEffect(() => {
-    listenersRef.current = listeners;
-  });
+  const listenersRef = useLatestRef(listeners);
   useEffect(() => sharedSpeed.set(speed), [sharedSpeed, speed]);
 
   const clock = useMemo((): CursorClock => {
@@ -102,7 +99,7 @@ export function useCursorClock(
     }
 
     return {cursor, startRun, stopRun};
-  }, [activeRunId, cursor, sharedSpeed]);
+  }, [activeRunId, cursor, listenersRef, sharedSpeed]);
 
   useEffect(() => () => clock.stopRun(), [clock]);
   return clock;

@@ -49,11 +49,10 @@ export const defence = {
     subtitle: 'See which passes the defence can cut out',
     show: 'Mark passes on the board',
     verdicts: {open: 'Open', risky: 'Risky', blocked: 'Blocked'},
-    resultLabel: '%{action} against %{approach}: %{verdict}',
-    replay: 'Replay against %{approach}',
+    result: 'Action %{number}: %{verdict}',
+    replay: 'Replay against: %{approach}',
     replaying: 'Against: %{approach}',
     note: 'A model, not a promise: it races a 15 m/s ball against each defender. Tap a column to replay it.',
     noPasses: 'Add a pass to see whether it gets through.',
-    noDefence: 'Turn the defence on to check this play.',
   },
 };

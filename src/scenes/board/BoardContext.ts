@@ -1,5 +1,6 @@
 import {createContext, useContext} from 'react';
 import type {BoardMode, BoardTools} from 'src/data/redux/board/boardToolsSlice';
+import type {PassCheck} from 'src/domain/check-play/checkPlay';
 import type {FlowEdit} from 'src/domain/editor/rejection';
 import type {Flow} from 'src/domain/flow/types';
 import type {Simulation} from 'src/domain/simulation/simulateFlow';
@@ -11,6 +12,8 @@ export interface BoardSession {
   readonly simulation: Simulation;
   readonly playback: Playback;
   readonly tools: BoardTools;
+  /** Empty until the coach turns "Check play" on. */
+  readonly passChecks: readonly PassCheck[];
   /** Applies one undoable edit and returns the new flow. A rejection shows a toast and returns null. */
   applyEdit(edit: FlowEdit): Flow | null;
   setTools(changes: Partial<BoardTools>): void;

@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import type {Flow} from 'src/domain/flow/types';
 import {PlaybackBar} from 'src/features/playback/PlaybackBar';
 import {useWindowLayout} from 'src/theme/useWindowLayout';
@@ -8,7 +8,7 @@ import {ActionsOverlay} from './actions-mode';
 import {HolderRing} from './actions-mode/HolderRing';
 import {AnnotateOverlay} from './annotate-mode';
 import {AnnotationToolbar} from './annotation-toolbar';
-import {BoardContext} from './BoardContext';
+import {BoardContext, useBoard} from './BoardContext';
 import {BoardFrame} from './BoardFrame';
 import {DefenceGuides} from './defence-guides';
 import {DefenceOverlay} from './defence-guides/DefenceOverlay';
@@ -20,7 +20,8 @@ import {RecordPanel} from './record-defence/RecordPanel';
 import {SetupOverlay} from './setup-mode';
 import {SetupToolbar} from './setup-mode/SetupToolbar';
 import {BoardSheets} from './sheets';
-import type {BoardSheetName} from './sheets/types';
+import type {SheetOpenerProps} from './sheets/types';
+import {useBoardSheets} from './sheets/useBoardSheets';
 import {Stage} from './stage';
 import {useBoardSession} from './useBoardSession';
 import {ViewControls} from './view-controls';
@@ -33,47 +34,52 @@ const OVERLAYS = {
   record: RecordOverlay,
 };
 
+function EditingControls({onOpenSheet}: SheetOpenerProps): ReactElement {
+  const {
+    playback,
+    tools: {mode},
+  } = useBoard();
+  const {isLandscape} = useWindowLayout();
+  const editAction = useCallback(() => onOpenSheet('action'), [onOpenSheet]);
+  return (
+    <>
+      {isLandscape && <ActionList onEdit={editAction} />}
+      {mode === 'setup' && <SetupToolbar />}
+      {mode === 'actions' && <ActionInspector onOpenSheet={onOpenSheet} />}
+      {mode === 'annotate' && <AnnotationToolbar />}
+      {!isLandscape && <ActionList onEdit={editAction} />}
+      <PlaybackBar playback={playback} />
+      <ModeTabs />
+    </>
+  );
+}
+
 export function BoardEditor({flow}: {readonly flow: Flow}): ReactElement {
   const session = useBoardSession(flow);
-  const {isLandscape} = useWindowLayout();
-  const [openSheet, setOpenSheet] = useState<BoardSheetName | null>(null);
+  const sheets = useBoardSheets(session.playback);
   const {mode} = session.tools;
+  const isEditing = mode !== 'defence' && mode !== 'record';
   const Overlay = OVERLAYS[mode];
-  const editAction = useCallback(() => setOpenSheet('action'), []);
+  const underlay = (
+    <>
+      {mode === 'actions' && <HolderRing />}
+      {mode === 'defence' && <DefenceGuides />}
+    </>
+  );
   return (
     <BoardContext value={session}>
       <BoardFrame
-        header={<BoardHeader onOpenSheet={setOpenSheet} />}
+        header={<BoardHeader onOpenSheet={sheets.onOpenSheet} />}
         stage={
-          <Stage
-            underlay={
-              <>
-                {mode === 'actions' && <HolderRing />}
-                {mode === 'defence' && <DefenceGuides />}
-              </>
-            }>
+          <Stage underlay={underlay}>
             <Overlay />
-            {mode !== 'defence' && mode !== 'record' && (
-              <ViewControls onOpenSheet={setOpenSheet} />
-            )}
+            {isEditing && <ViewControls onOpenSheet={sheets.onOpenSheet} />}
           </Stage>
         }>
+        {isEditing && <EditingControls onOpenSheet={sheets.onOpenSheet} />}
         {mode === 'record' && <RecordPanel />}
-        {mode !== 'defence' && mode !== 'record' && (
-          <>
-            {isLandscape && <ActionList onEdit={editAction} />}
-            {mode === 'setup' && <SetupToolbar />}
-            {mode === 'actions' && (
-              <ActionInspector onOpenSheet={setOpenSheet} />
-            )}
-            {mode === 'annotate' && <AnnotationToolbar />}
-            {!isLandscape && <ActionList onEdit={editAction} />}
-            <PlaybackBar playback={session.playback} />
-            <ModeTabs />
-          </>
-        )}
         <DefenceSheet />
-        <BoardSheets openSheet={openSheet} onOpenSheet={setOpenSheet} />
+        <BoardSheets {...sheets} />
       </BoardFrame>
     </BoardContext>
   );

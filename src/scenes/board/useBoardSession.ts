@@ -9,7 +9,7 @@ import {
 } from 'src/data/redux/board/boardToolsSlice';
 import {simulateBoardFlow} from 'src/data/redux/board/simulateBoardFlow';
 import {useAppDispatch, useAppSelector} from 'src/data/redux/hooks';
-import {updateDefenceSettings} from 'src/domain/editor/editDefence';
+import {applyApproach, checkPlay} from 'src/domain/check-play/checkPlay';
 import {isRejection, type FlowEdit} from 'src/domain/editor/rejection';
 import type {Flow} from 'src/domain/flow/types';
 import {usePlayback} from 'src/features/playback/usePlayback';
@@ -22,15 +22,15 @@ export function useBoardSession(flow: Flow): BoardSession {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const tools = useAppSelector(selectBoardTools);
-  const {previewApproach} = tools;
-  const simulation = useMemo(
-    () =>
-      simulateBoardFlow(
-        previewApproach
-          ? updateDefenceSettings(flow, {approach: previewApproach})
-          : flow,
-      ),
+  const {previewApproach, isCheckEnabled} = tools;
+  const shownFlow = useMemo(
+    () => (previewApproach ? applyApproach(flow, previewApproach) : flow),
     [flow, previewApproach],
+  );
+  const simulation = useMemo(() => simulateBoardFlow(shownFlow), [shownFlow]);
+  const passChecks = useMemo(
+    () => (isCheckEnabled ? checkPlay(shownFlow, simulation) : []),
+    [isCheckEnabled, shownFlow, simulation],
   );
   const playback = usePlayback(flow, simulation, {initialCue: 'end'});
 
@@ -55,10 +55,11 @@ export function useBoardSession(flow: Flow): BoardSession {
   }
 
   return {
-    flow,
+    flow: shownFlow,
     simulation,
     playback,
     tools,
+    passChecks,
     applyEdit,
     setMode,
     setTools: changes => dispatch(toolsChanged(changes)),

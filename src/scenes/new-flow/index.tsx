@@ -10,6 +10,7 @@ import {SectionTitle} from 'src/components/SectionTitle';
 import {Text} from 'src/components/Text';
 import {ThumbnailGrid} from 'src/components/ThumbnailGrid';
 import {FLOW_KINDS, type FlowKind} from 'src/domain/flow/types';
+import {UpgradeSheet} from 'src/features/purchases/UpgradeSheet';
 import {useTranslation} from 'src/i18n';
 import type {SceneProps} from 'src/navigation/routes';
 import {styles} from './styles';
@@ -72,6 +73,7 @@ export function NewFlowScene({route}: SceneProps<'NewFlow'>): ReactElement {
         </View>
       </ScrollView>
       <Button label={t('newFlow.open')} onPress={viewModel.openBoard} />
+      <UpgradeSheet {...viewModel.upgradeSheet} />
     </Screen>
   );
 }

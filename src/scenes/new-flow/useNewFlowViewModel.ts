@@ -4,6 +4,7 @@ import {VIEW_RANGES, type ViewRange} from 'src/domain/court/court';
 import {createFlow} from 'src/domain/flow/factories';
 import type {Flow, FlowKind} from 'src/domain/flow/types';
 import {useFlowCreation} from 'src/features/purchases/useFlowCreation';
+import type {UpgradeSheetProps} from 'src/features/purchases/useUpgradeSheet';
 import {useTranslation} from 'src/i18n';
 import {useAppNavigation} from 'src/navigation/routes';
 import {useTacticsOptions, type TacticsOptions} from './useTacticsOptions';
@@ -12,6 +13,7 @@ interface NewFlowViewModel {
   readonly kind: FlowKind;
   readonly tactics: TacticsOptions;
   readonly drillAreas: readonly ThumbnailOption[];
+  readonly upgradeSheet: UpgradeSheetProps;
   setKind(kind: FlowKind): void;
   openBoard(): void;
   openSamples(): void;
@@ -56,6 +58,7 @@ export function useNewFlowViewModel(folderId: string | null): NewFlowViewModel {
       isSelected: viewRange === drillViewRange,
       onSelect: () => setDrillViewRange(viewRange),
     })),
+    upgradeSheet: creation.upgradeSheet,
     setKind,
     openBoard,
     openSamples: () => navigation.navigate('Samples', {kind, folderId}),

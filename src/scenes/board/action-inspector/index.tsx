@@ -7,11 +7,7 @@ import {Text} from 'src/components/Text';
 import {Touchable} from 'src/components/Touchable';
 import {useLocalization} from 'src/i18n';
 import {formatSeconds} from 'src/i18n/formatters';
-import {useBoard} from 'src/scenes/board/BoardContext';
-import type {
-  BoardSheetName,
-  SheetOpenerProps,
-} from 'src/scenes/board/sheets/types';
+import type {SheetOpenerProps} from 'src/scenes/board/sheets/types';
 import {usePanelWidth} from 'src/scenes/board/usePanelWidth';
 import {spacing} from 'src/theme';
 import {useWindowLayout} from 'src/theme/useWindowLayout';
@@ -28,7 +24,7 @@ export function ActionInspector({onOpenSheet}: SheetOpenerProps): ReactElement {
   const t = localization.translate;
   const viewModel = useActionInspectorViewModel();
   const repair = useRepair();
-  const {playback} = useBoard();
+
   const {width: windowWidth} = useWindowLayout();
   const width = usePanelWidth() ?? windowWidth - 2 * spacing.sm;
 
@@ -57,14 +53,6 @@ export function ActionInspector({onOpenSheet}: SheetOpenerProps): ReactElement {
     );
   }
 
-  /** Playback would change the action that the sheet edits. */
-  function openSheet(name: BoardSheetName | null): void {
-    if (playback.isPlaying) {
-      playback.pause();
-    }
-    onOpenSheet(name);
-  }
-
   const {waitMode, waitMs} = viewModel.action;
   const wait =
     waitMode === 'auto'
@@ -72,10 +60,10 @@ export function ActionInspector({onOpenSheet}: SheetOpenerProps): ReactElement {
       : formatSeconds(localization, waitMs);
   return (
     <View style={styles.row}>
-      <QuickOptions viewModel={viewModel} onOpenSheet={openSheet} />
+      <QuickOptions viewModel={viewModel} onOpenSheet={onOpenSheet} />
       <Touchable
         aria-label={t('board.action.waitLabel', {wait})}
-        onPress={() => openSheet('wait')}
+        onPress={() => onOpenSheet('wait')}
         style={styles.waitButton}>
         <Icon name="timer-sand" size={16} />
         <Text variant="micro" color={waitMode === 'auto' ? 'text' : 'gold'}>
@@ -86,7 +74,7 @@ export function ActionInspector({onOpenSheet}: SheetOpenerProps): ReactElement {
         variant="control"
         icon="tune-variant"
         label={t('board.action.edit')}
-        onPress={() => openSheet('action')}
+        onPress={() => onOpenSheet('action')}
       />
       {width >= MIN_WIDTH_WITH_DELETE && (
         <IconButton

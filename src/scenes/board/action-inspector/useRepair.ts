@@ -10,12 +10,15 @@ interface RepairOffer {
   onAction(): void;
 }
 
-/** Returns the reason and the one-tap repair while the playhead is at or past an invalid action. */
+/** Returns the reason and the one-tap repair once the playhead has reached an invalid action. */
 export function useRepair(): RepairOffer | null {
   const t = useTranslation();
   const {flow, simulation, playback, applyEdit} = useBoard();
   const {invalidAction} = simulation.timeline;
-  if (!invalidAction || playback.actionIndex < invalidAction.actionIndex) {
+  const nextActionIndex =
+    playback.actionIndex +
+    (playback.isAtActionStart || playback.isPlaying ? 0 : 1);
+  if (!invalidAction || nextActionIndex < invalidAction.actionIndex) {
     return null;
   }
   const repair = findRepair(flow, invalidAction.actionIndex);

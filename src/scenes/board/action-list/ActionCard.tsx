@@ -6,6 +6,7 @@ import {Text} from 'src/components/Text';
 import type {Size} from 'src/domain/court/layout';
 import type {ActionType} from 'src/domain/flow/types';
 import {useTranslation} from 'src/i18n';
+import {VerdictIcon} from 'src/scenes/board/check-play/VerdictGlyph';
 import {styles} from './styles';
 import type {ActionRow} from './useActionListViewModel';
 
@@ -31,6 +32,7 @@ export const ActionCard = memo(function ActionCardView({
   type,
   typeLabel,
   playersLabel,
+  verdict,
   status,
   isSelected,
   onSelect,
@@ -47,7 +49,11 @@ export const ActionCard = memo(function ActionCardView({
   const iconColor = isSelected ? 'gold' : 'textSecondary';
   return (
     <Card
-      aria-label={[label, isInvalid && t('board.list.invalid')]
+      aria-label={[
+        label,
+        isInvalid && t('board.list.invalid'),
+        verdict && t(`defence.check.verdicts.${verdict}`),
+      ]
         .filter(Boolean)
         .join(', ')}
       aria-selected={isSelected}
@@ -81,6 +87,7 @@ export const ActionCard = memo(function ActionCardView({
           {playersLabel}
         </Text>
       </View>
+      {verdict && <VerdictIcon verdict={verdict} />}
     </Card>
   );
 });

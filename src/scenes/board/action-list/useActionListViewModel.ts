@@ -1,6 +1,7 @@
 import {useCallback, useMemo} from 'react';
-import {modeChanged} from 'src/data/redux/board/boardToolsSlice';
+import {modeChanged, toolsChanged} from 'src/data/redux/board/boardToolsSlice';
 import {useAppDispatch} from 'src/data/redux/hooks';
+import type {PassVerdict} from 'src/domain/check-play/checkPlay';
 import type {ActionType} from 'src/domain/flow/types';
 import {useTranslation} from 'src/i18n';
 import {useBoard} from 'src/scenes/board/BoardContext';
@@ -12,6 +13,7 @@ export interface ActionRow {
   readonly type: ActionType;
   readonly typeLabel: string;
   readonly playersLabel: string;
+  readonly verdict: PassVerdict | undefined;
   /** "unreachable" rows follow an invalid one, so playback never gets to them. */
   readonly status: 'playable' | 'invalid' | 'unreachable';
 }
@@ -30,6 +32,7 @@ export function useActionListViewModel(): ActionListViewModel {
     flow,
     simulation,
     playback,
+    passChecks,
     tools: {mode},
   } = useBoard();
   const {setCue} = playback;
@@ -44,17 +47,23 @@ export function useActionListViewModel(): ActionListViewModel {
           id: action.id,
           actionIndex,
           type: action.type,
+          verdict: passChecks.find(check => check.actionIndex === actionIndex)
+            ?.verdict,
           typeLabel: formatActionType(t, action),
           playersLabel: formatActionPlayers(t, flow, action),
           status: actionIndex < playableCount ? 'playable' : unplayableStatus,
         };
       }),
-    [flow, playableCount, t],
+    [flow, passChecks, playableCount, t],
   );
 
   const selectAction = useCallback(
     (actionIndex: number) => {
-      dispatch(modeChanged(mode === 'setup' ? 'actions' : mode));
+      dispatch(
+        mode === 'setup'
+          ? modeChanged('actions')
+          : toolsChanged({entryTool: 'default', selectedAnnotationId: null}),
+      );
       setCue({type: 'actionStart', actionIndex});
     },
     [dispatch, mode, setCue],

@@ -32,7 +32,7 @@ interface ActionsViewModel {
 export function useActionsViewModel(): ActionsViewModel {
   const t = useTranslation();
   const showToast = useToast();
-  const {flow, playback, setTools} = useBoard();
+  const {flow, playback, tools, setTools} = useBoard();
   const {layout} = useStage();
   const tool = useEntryTool();
   const entry = useActionEntry();
@@ -107,6 +107,16 @@ export function useActionsViewModel(): ActionsViewModel {
         icon: 'close',
         label: t('common.cancel'),
         onPress: () => setTools({entryTool: 'default'}),
+      };
+    }
+    if (tools.previewApproach) {
+      return {
+        text: t('defence.check.replaying', {
+          approach: t(`defence.approaches.${tools.previewApproach}`),
+        }),
+        icon: 'close',
+        label: t('common.cancel'),
+        onPress: () => setTools({previewApproach: null}),
       };
     }
     const isShown =

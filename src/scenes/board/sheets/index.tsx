@@ -8,16 +8,18 @@ import {ThumbnailGrid} from 'src/components/ThumbnailGrid';
 import {VIEW_RANGES} from 'src/domain/court/court';
 import {BALL_TIMING_MODES} from 'src/domain/flow/types';
 import {MAX_TITLE_LENGTH} from 'src/domain/limits';
+import {ShareSheet} from 'src/features/export/ShareSheet';
 import {useTranslation} from 'src/i18n';
 import {ActionSheets} from 'src/scenes/board/action-inspector/ActionSheets';
-import type {BoardSheetName, SheetOpenerProps} from './types';
+import {CheckPlaySheet} from 'src/scenes/board/check-play';
 import {useBoardMenuViewModel} from './useBoardMenuViewModel';
+import type {BoardSheetState} from './useBoardSheets';
 
-interface Props extends SheetOpenerProps {
-  readonly openSheet: BoardSheetName | null;
-}
-
-export function BoardSheets({openSheet, onOpenSheet}: Props): ReactElement {
+export function BoardSheets({
+  openSheet,
+  moment,
+  onOpenSheet,
+}: BoardSheetState): ReactElement {
   const t = useTranslation();
   const viewModel = useBoardMenuViewModel();
   const {flow} = viewModel;
@@ -29,6 +31,15 @@ export function BoardSheets({openSheet, onOpenSheet}: Props): ReactElement {
         onClose={closeSheet}
         title={flow.title}
         items={[
+          flow.kind === 'tactics' && {
+            icon: 'shield-check-outline',
+            title: t('defence.check.title'),
+            subtitle: t('defence.check.subtitle'),
+            onPress: () => {
+              viewModel.enableCheck();
+              onOpenSheet('check');
+            },
+          },
           {
             icon: 'pencil-outline',
             title: t('common.rename'),
@@ -86,6 +97,20 @@ export function BoardSheets({openSheet, onOpenSheet}: Props): ReactElement {
           }))}
         />
       </Sheet>
+      <ShareSheet
+        subject={
+          openSheet === 'share'
+            ? {
+                type: 'flow',
+                flow,
+                moment,
+                arePathsVisible: viewModel.arePathsVisible,
+              }
+            : null
+        }
+        onClose={closeSheet}
+      />
+      <CheckPlaySheet isOpen={openSheet === 'check'} onClose={closeSheet} />
       <ActionSheets openSheet={openSheet} onClose={closeSheet} />
     </>
   );

@@ -10,8 +10,10 @@ interface BoardMenuViewModel {
   readonly arePathsVisible: boolean;
   readonly hasSeveralBalls: boolean;
   renameFlow(title: string): void;
+
   mirrorBoard(): void;
   togglePaths(): void;
+  enableCheck(): void;
   setBallTimingMode(mode: BallTimingMode): void;
   setViewRange(viewRange: ViewRange): void;
 }
@@ -24,6 +26,7 @@ export function useBoardMenuViewModel(): BoardMenuViewModel {
     hasSeveralBalls: countPieces(flow.pieces, 'ball') > 1,
     renameFlow: title => applyEdit(current => ({...current, title})),
     mirrorBoard: () => applyEdit(mirrorFlow),
+    enableCheck: () => setTools({isCheckEnabled: true}),
     togglePaths: () => setTools({arePathsVisible: !tools.arePathsVisible}),
     setBallTimingMode: ballTimingMode => {
       applyEdit(current => refitWaits({...current, ballTimingMode}));

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {Court} from 'src/components/Court';
 import {useBoard} from 'src/scenes/board/BoardContext';
+import {VerdictMarks} from 'src/scenes/board/check-play/VerdictMarks';
 import {StageContext} from './StageContext';
 import {styles} from './styles';
 import {useStageViewModel} from './useStageViewModel';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export function Stage({underlay, children}: Props): ReactElement {
-  const {flow, simulation, playback, tools} = useBoard();
+  const {flow, simulation, playback, tools, passChecks} = useBoard();
   const {stage, pinch, handleLayout} = useStageViewModel();
   const pinchStyle = useAnimatedStyle(() => {
     const {scale, translation} = pinch.get();
@@ -43,6 +44,7 @@ export function Stage({underlay, children}: Props): ReactElement {
               drag={stage.pieceDrag}
               underlay={underlay}
             />
+            {passChecks.length > 0 && <VerdictMarks />}
           </Animated.View>
           {children}
         </StageContext>

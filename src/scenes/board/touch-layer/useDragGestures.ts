@@ -1,8 +1,9 @@
-import {useLayoutEffect, useMemo, useRef} from 'react';
+import {useMemo, useRef} from 'react';
 import {Gesture, type GestureType} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {PieceDrag} from 'src/components/Court/SpriteView';
+import {useLatestRef} from 'src/components/useLatestRef';
 import type {Path} from 'src/domain/geometry/path';
 import type {Point} from 'src/domain/geometry/point';
 import {useStage} from 'src/scenes/board/stage/StageContext';
@@ -17,12 +18,8 @@ export function useDragGestures(handlers: CourtTouchHandlers): GestureType[] {
   const {touchPoints, pieceDrag} = useStage();
   const dragOrigin = useSharedValue<PieceDrag | null>(null);
   const hasSecondFinger = useSharedValue(false);
-  const handlersRef = useRef(handlers);
+  const handlersRef = useLatestRef(handlers);
   const activeDragRef = useRef<CourtDrag | null>(null);
-
-  useLayoutEffect(() => {
-    handlersRef.current = handlers;
-  });
 
   return useMemo(() => {
     const handleTap = (touch: Point): void => handlersRef.current.onTap(touch);
@@ -91,5 +88,5 @@ export function useDragGestures(handlers: CourtTouchHandlers): GestureType[] {
       });
 
     return [pan, tap];
-  }, [dragOrigin, hasSecondFinger, pieceDrag, touchPoints]);
+  }, [dragOrigin, handlersRef, hasSecondFinger, pieceDrag, touchPoints]);
 }

@@ -62,6 +62,12 @@ export function ViewControls({onOpenSheet}: SheetOpenerProps): ReactElement {
             applyEdit(current => ({...current, gridOn: !current.gridOn}))
           }
         />
+        <IconButton
+          variant="overlay"
+          icon="share-variant-outline"
+          label={t('common.share')}
+          onPress={() => onOpenSheet('share')}
+        />
       </View>
     </View>
   );
