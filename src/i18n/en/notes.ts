@@ -1,1 +1,90 @@
-export const notes = {};
+export const notes = {
+  title: 'Note',
+  description: 'Description',
+  minutes: '%{minutes} min',
+  /** Units that follow a number set in larger type. */
+  units: {minutes: 'min', totalMinutes: 'min total'},
+  total: '%{minutes} min total',
+  timeRange: '%{start}–%{end} min',
+  position: '%{position} of %{total}',
+  flowCount: {one: '%{count} flow', other: '%{count} flows'},
+  untitledActivity: 'Activity',
+  unreadableFlow: "Can't read this flow",
+  plan: 'Plan',
+  addFlow: 'Add flow',
+  addActivity: 'Add activity',
+  play: 'Play continuously',
+  entryLimit: 'A note holds up to %{max} entries',
+  removed: 'Removed “%{title}”',
+  undo: 'Undo',
+  refreshFailed: "Couldn't refresh the diagrams. Open this note again.",
+  empty: {
+    title: 'Nothing planned yet',
+    message:
+      'Add flows for a practice, your set plays or team rules, then play them in order.',
+  },
+  details: {
+    title: 'Note details',
+    edit: 'Edit title and description',
+    addDescription: 'Add a description',
+    descriptionHint: 'What should the team take away?',
+  },
+  entry: {
+    label: '%{title}, %{minutes} min',
+    minutes: 'Minutes',
+    invalidMinutes: 'Enter a whole number from 0 to %{max}',
+    descriptionHint: 'Coaching points, rules, variations',
+    previous: 'Previous entry',
+    next: 'Next entry',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+    remove: 'Remove from note',
+    openFlow: 'Open the board',
+    play: 'Play from here',
+  },
+  invalidForm: {
+    title: 'Close without fixing?',
+    message:
+      'Text that is too long will be cut short. Any other marked field goes back to what it was.',
+    confirm: 'Close anyway',
+  },
+  activities: {
+    title: 'Add an activity with no diagram',
+    warmUp: 'Warm-up',
+    waterBreak: 'Water break',
+    teamTalk: 'Team talk',
+    match: 'Practice match',
+    coolDown: 'Cool-down',
+    other: 'Something else',
+  },
+  picker: {
+    search: 'Search flows',
+    clearSearch: 'Clear search',
+    alreadyAdded: 'Already in this note',
+    hint: 'Tap flows in the order you want them',
+    add: {one: 'Add %{count} flow', other: 'Add %{count} flows'},
+    newFlow: 'New flow',
+    empty: {
+      title: 'No flows yet',
+      message: 'Draw a play or a drill, then add it to this note.',
+    },
+    noResults: {
+      title: 'No flows found',
+      message: 'Try another title or tag.',
+    },
+  },
+  presenter: {
+    exit: 'Stop presenting',
+    showPlan: 'Shows the whole description and the plan',
+    unreadableFlow: "The diagram for this entry can't be shown.",
+    invalidAction: 'Stops before action %{position}, which needs fixing',
+    empty: {
+      title: 'Nothing to play',
+      message: 'Go back and add a flow to this note.',
+    },
+    end: {
+      title: "That's the end",
+      playAgain: 'Play again',
+    },
+  },
+};

@@ -1,14 +1,15 @@
 import type {ReactElement} from 'react';
-import {Header} from 'src/components/Header';
-import {Screen} from 'src/components/Screen';
+import {NoteLoader} from 'src/features/notes/NoteLoader';
 import type {SceneProps} from 'src/navigation/routes';
+import {NoteEditor} from './NoteEditor';
 
 export function NoteEditorScene({
-  navigation,
+  route,
 }: SceneProps<'NoteEditor'>): ReactElement {
+  const {noteId} = route.params;
   return (
-    <Screen>
-      <Header title="" onBack={navigation.goBack} />
-    </Screen>
+    <NoteLoader key={noteId} noteId={noteId}>
+      {content => <NoteEditor content={content} />}
+    </NoteLoader>
   );
 }

@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from 'src/theme';
+
+export const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  fill: {flex: 1},
+  presets: {flexDirection: 'row', gap: spacing.xxs, paddingRight: spacing.xxs},
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xxs,
+  },
+  link: {flexGrow: 1},
+});
