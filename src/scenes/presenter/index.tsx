@@ -1,14 +1,15 @@
 import type {ReactElement} from 'react';
-import {Header} from 'src/components/Header';
-import {Screen} from 'src/components/Screen';
+import {NoteLoader} from 'src/features/notes/NoteLoader';
 import type {SceneProps} from 'src/navigation/routes';
+import {Presenter} from './Presenter';
 
-export function PresenterScene({
-  navigation,
-}: SceneProps<'Presenter'>): ReactElement {
+export function PresenterScene({route}: SceneProps<'Presenter'>): ReactElement {
+  const {noteId, entryIndex = 0} = route.params;
   return (
-    <Screen>
-      <Header title="" onBack={navigation.goBack} />
-    </Screen>
+    <NoteLoader key={noteId} noteId={noteId}>
+      {content => (
+        <Presenter content={content} initialEntryIndex={entryIndex} />
+      )}
+    </NoteLoader>
   );
 }
