@@ -4,6 +4,7 @@ import {Dialog} from 'src/components/Dialog';
 import {ErrorState} from 'src/components/ErrorState';
 import {LoadingState} from 'src/components/LoadingState';
 import type {LibraryItemKind} from 'src/domain/library/types';
+import {UpgradeSheet} from 'src/features/purchases/UpgradeSheet';
 import {CreateButton} from './create-button';
 import {EmptyLibrary} from './empty-states/EmptyLibrary';
 import {NoResults} from './empty-states/NoResults';
@@ -71,6 +72,7 @@ export function LibraryTab({
         filters={filters}
         onDelete={deletion.requestFolderDeletion}
       />
+      <UpgradeSheet {...model.upgradeSheet} />
       {deletion.dialog && <Dialog {...deletion.dialog} />}
     </>
   );

@@ -5,6 +5,7 @@ import {
   LIBRARY_ITEM_KINDS,
   type LibraryItemKind,
 } from 'src/domain/library/types';
+import {AdSlot} from 'src/features/purchases/AdSlot';
 import {useTranslation} from 'src/i18n';
 import {useWindowLayout} from 'src/theme/useWindowLayout';
 import {HomeHeader} from './header';
@@ -30,6 +31,7 @@ export function HomeScene(): ReactElement {
       <HomeHeader>{isWide && tabs}</HomeHeader>
       {!isWide && tabs}
       <LibraryTab key={kind} kind={kind} />
+      <AdSlot />
     </Screen>
   );
 }

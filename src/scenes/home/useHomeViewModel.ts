@@ -12,6 +12,7 @@ import {hasTextOrTagFilter} from 'src/domain/library/query';
 import type {LibraryItemKind} from 'src/domain/library/types';
 import {useItemList, type PagedList} from 'src/features/library/useItemList';
 import {useFlowCreation} from 'src/features/purchases/useFlowCreation';
+import type {UpgradeSheetProps} from 'src/features/purchases/useUpgradeSheet';
 import {useTranslation} from 'src/i18n';
 import {useAppNavigation} from 'src/navigation/routes';
 import {
@@ -29,6 +30,7 @@ interface HomeViewModel {
   readonly list: PagedList<FlowOrNote>;
   readonly sheets: HomeSheets;
   readonly deletion: Deletion;
+  readonly upgradeSheet: UpgradeSheetProps;
   readonly createLabel: string;
   createItem(): void;
   openItem(item: FlowOrNote): void;
@@ -70,11 +72,14 @@ export function useHomeViewModel(kind: LibraryItemKind): HomeViewModel {
   );
 
   async function createItem(): Promise<void> {
+    Keyboard.dismiss();
+    const isAllowed = kind === 'note' || (await creation.requireFreeSlot());
     // The scene still receives taps while it animates out, but it has lost focus by then.
-    if (!navigation.isFocused()) {
+    if (!isAllowed || !navigation.isFocused()) {
       return;
     }
-    Keyboard.dismiss();
+    // The search text and the tags would hide the new item on return.
+    filters.clearTextAndTags();
     if (kind === 'note') {
       const note = createEmptyNote(t('home.defaultNoteTitle'), folderId);
       dispatch(noteDrafted(note));
@@ -82,8 +87,6 @@ export function useHomeViewModel(kind: LibraryItemKind): HomeViewModel {
     } else {
       navigation.navigate('NewFlow', {folderId});
     }
-    // The search text and the tags would hide the new item on return.
-    filters.clearTextAndTags();
   }
 
   return {
@@ -92,6 +95,7 @@ export function useHomeViewModel(kind: LibraryItemKind): HomeViewModel {
     list,
     sheets,
     deletion,
+    upgradeSheet: creation.upgradeSheet,
     createLabel: t(kind === 'flow' ? 'home.newFlow' : 'home.newNote'),
     createItem,
     openItem,

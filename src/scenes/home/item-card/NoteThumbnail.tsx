@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, G} from 'react-native-svg';
+import {Icon} from 'src/components/Icon';
 import {Text} from 'src/components/Text';
 import type {Note} from 'src/domain/library/types';
 import {computeEntryTimes, getTotalMinutes} from 'src/domain/note/timing';
@@ -23,9 +24,17 @@ interface Props {
 export function NoteThumbnail({note, size}: Props): ReactElement {
   const t = useTranslation();
   const totalMinutes = getTotalMinutes(note);
-  const lengthPerMinute = RING_LENGTH / Math.max(totalMinutes, 1);
+  const tileStyle = [styles.tile, {width: size, height: size}];
+  if (totalMinutes === 0) {
+    return (
+      <View style={tileStyle}>
+        <Icon name="clipboard-text-outline" size={36} color="gold" />
+      </View>
+    );
+  }
+  const lengthPerMinute = RING_LENGTH / totalMinutes;
   return (
-    <View style={[styles.tile, {width: size, height: size}]}>
+    <View style={tileStyle}>
       <Svg
         width={size}
         height={size}

@@ -31,7 +31,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.controlRaised,
   },
-  tagBadge: {flexShrink: 1, minWidth: spacing.xl},
+  tagBadge: {flexShrink: 1, minWidth: spacing.xl, maxWidth: '52%'},
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
