@@ -1,41 +1,23 @@
-import {
-  parseMember,
-  type MemberError,
-  type MemberFields,
-  type MemberInput,
-} from './members';
+import {parseMember, type MemberError, type MemberFields} from './members';
+
+export type SquadLineError = MemberError | {readonly code: 'multipleNumbers'};
 
 export type SquadParseResult =
   | {readonly isValid: true; readonly members: readonly MemberFields[]}
   | {
       readonly isValid: false;
       readonly lineNumber: number;
-      readonly error: MemberError;
+      readonly error: SquadLineError;
     };
 
-/** Far above the length of a valid line. It bounds the backtracking of the patterns below. */
+/** Far above the length of a valid line. It bounds the backtracking of OUTER_SEPARATORS. */
 const MAX_LINE_LENGTH = 200;
 
-const DIGITS = '[0-9０-９]+';
-/** What chat messages and spreadsheets put around a number. */
-const SEPARATORS = '[\\s,;:#()"*•–—、，：＃（）・-]*';
-const NUMBER_FIRST = new RegExp(
-  `^${SEPARATORS}(${DIGITS})[.．番]?${SEPARATORS}(.*?)[\\s,;"]*$`,
-);
-const NUMBER_LAST = new RegExp(
-  `^${SEPARATORS}(.*?)${SEPARATORS}(${DIGITS})番?${SEPARATORS}$`,
-);
-
-function splitLine(line: string): MemberInput {
-  const numberFirstMatch = NUMBER_FIRST.exec(line);
-  if (numberFirstMatch) {
-    return {number: numberFirstMatch[1], name: numberFirstMatch[2]};
-  }
-  const numberLastMatch = NUMBER_LAST.exec(line);
-  return numberLastMatch
-    ? {name: numberLastMatch[1], number: numberLastMatch[2]}
-    : {name: line, number: ''};
-}
+/** Digits with an optional ordinal suffix, as in "7." and "7番". */
+const SHIRT_NUMBER = /([0-9０-９]+)[.．番]?/g;
+/** What chat messages and spreadsheets put around a name. */
+const SEPARATORS = '[\\s,;:#()"*•–—、，：＃（）・-]+';
+const OUTER_SEPARATORS = new RegExp(`^${SEPARATORS}|${SEPARATORS}$`, 'g');
 
 /** Parses one member a line, as "7 Ken" or "Ken 7". Skips blank lines and stops at the first invalid one. */
 export function parseSquadList(
@@ -55,7 +37,12 @@ export function parseSquadList(
         error: {field: 'name', code: 'nameTooLong'},
       };
     }
-    const result = parseMember(splitLine(line), [
+    const numbers = Array.from(line.matchAll(SHIRT_NUMBER), match => match[1]);
+    if (numbers.length > 1) {
+      return {isValid: false, lineNumber, error: {code: 'multipleNumbers'}};
+    }
+    const name = line.replace(SHIRT_NUMBER, '').replace(OUTER_SEPARATORS, '');
+    const result = parseMember({name, number: numbers[0] ?? ''}, [
       ...existingMembers,
       ...members,
     ]);

@@ -26,6 +26,7 @@ export const team = {
   errors: {
     nameRequired: 'Enter a name',
     numberInvalid: 'Enter a number from 0 to %{max}',
+    multipleNumbers: 'Put one number and one name on each line',
     numberDuplicate: '%{name} already wears %{number}',
   },
   squad: {
