@@ -20,8 +20,7 @@ export function SettingsScene({
   navigation,
 }: SceneProps<'Settings'>): ReactElement {
   const t = useTranslation();
-  const {plan, chosenLanguage, deviceLanguage, chooseLanguage} =
-    useSettingsViewModel();
+  const {plan, chosenLanguage, chooseLanguage} = useSettingsViewModel();
   const isWide = useWindowLayout().columnCount > 1;
   const columnStyle = [styles.column, isWide && styles.fill];
   return (
@@ -68,7 +67,6 @@ export function SettingsScene({
                 aria-label={t('settings.sections.language')}>
                 <ListRow
                   title={t('settings.deviceLanguage')}
-                  subtitle={LANGUAGES[deviceLanguage].name}
                   isChecked={chosenLanguage === null}
                   onPress={() => chooseLanguage(null)}
                 />

@@ -7,7 +7,6 @@ import {
 import type {PurchaseFlags} from 'src/domain/library/entitlement';
 import {useTranslation} from 'src/i18n';
 import {resolveLanguage, type LanguageCode} from 'src/i18n/languages';
-import {useServices} from 'src/services/ServicesContext';
 
 type Plan = 'free' | 'adsRemoved' | 'unlimited';
 
@@ -15,7 +14,6 @@ interface SettingsViewModel {
   readonly plan: Plan;
   /** Null follows the device. */
   readonly chosenLanguage: LanguageCode | null;
-  readonly deviceLanguage: LanguageCode;
   chooseLanguage(languageCode: LanguageCode | null): void;
 }
 
@@ -30,14 +28,12 @@ export function useSettingsViewModel(): SettingsViewModel {
   const t = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const {device} = useServices();
   const preferences = useAppSelector(selectPreferences);
   const {languageTag} = preferences;
   return {
     plan: getPlan(preferences),
     chosenLanguage:
       languageTag === null ? null : resolveLanguage([languageTag]),
-    deviceLanguage: resolveLanguage(device.getLanguageTags()),
     chooseLanguage: languageCode =>
       dispatch(updatePreferences({languageTag: languageCode})).catch(() =>
         showToast(t('common.saveFailed')),
