@@ -61,9 +61,13 @@ export function createFakeBilling(
   const {emit, subscribe} = createEmitter();
   let account = initialAccount;
 
+  // A query must not write an unchanged account over one that a test has seeded for the next page load.
   function updateAccount(changes: Partial<StoreAccount>): void {
-    account = {...account, ...changes};
-    onAccountChange?.(account);
+    const nextAccount = {...account, ...changes};
+    if (JSON.stringify(nextAccount) !== JSON.stringify(account)) {
+      account = nextAccount;
+      onAccountChange?.(account);
+    }
   }
 
   function connectToStore(): void {
