@@ -1,0 +1,67 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useToast} from 'src/components/Toast';
+import {useAppNavigation, type AppNavigation} from 'src/navigation/routes';
+
+type SubmissionStatus = 'idle' | 'pending' | 'failed' | 'succeeded';
+
+export interface Submission {
+  /** Stays true after a success, while the scene animates out. */
+  readonly isBusy: boolean;
+  readonly hasFailed: boolean;
+  submitWrite(): void;
+}
+
+/** Returns to Home, unless that would discard the tutorial or another file that awaits a decision. */
+function leaveScene(navigation: AppNavigation): void {
+  const coveredRoutes = navigation.getState().routes.slice(0, -1);
+  if (
+    coveredRoutes.some(({name}) => name === 'Tutorial' || name === 'Import')
+  ) {
+    navigation.goBack();
+  } else {
+    navigation.popTo('Home');
+  }
+}
+
+/** Runs `write` until it succeeds once, then shows `successMessage` and leaves the scene. */
+export function useSubmission(
+  write: () => Promise<void>,
+  successMessage: string,
+): Submission {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const showToast = useToast();
+  const [status, setStatus] = useState<SubmissionStatus>('idle');
+  // A second tap can arrive before the render that disables the button.
+  const isLockedRef = useRef(false);
+
+  // Another file can cover the scene during the write, so leaving waits for focus.
+  useEffect(() => {
+    if (status === 'succeeded' && isFocused) {
+      leaveScene(navigation);
+    }
+  }, [status, isFocused, navigation]);
+
+  async function submitWrite(): Promise<void> {
+    if (isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    setStatus('pending');
+    try {
+      await write();
+      showToast(successMessage);
+      setStatus('succeeded');
+    } catch {
+      isLockedRef.current = false;
+      setStatus('failed');
+    }
+  }
+
+  return {
+    isBusy: status === 'pending' || status === 'succeeded',
+    hasFailed: status === 'failed',
+    submitWrite,
+  };
+}
