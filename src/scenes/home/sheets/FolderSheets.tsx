@@ -59,7 +59,10 @@ export function FolderSheets({sheets, filters, onDelete}: Props): ReactElement {
               <IconButton
                 icon="trash-can-outline"
                 label={t('home.folders.delete', {name: folder.name})}
-                onPress={() => onDelete(folder)}
+                onPress={() => {
+                  closeSheet();
+                  onDelete(folder);
+                }}
               />
             </>
           )}
