@@ -40,23 +40,25 @@ export function tapTab(page: Page, name: string): Promise<void> {
 }
 
 export function getPieceView(page: Page, pieceId: string): Locator {
-  return page.getByTestId(`piece-${pieceId}`).filter({visible: true});
+  return page.getByTestId(`piece-${pieceId}`).filter({visible: true}).first();
 }
 
 export function getActionCards(page: Page): Locator {
   return page.getByTestId('action-list').getByRole('button');
 }
 
-/** Returns the layout of the unzoomed portrait court, with its origin in page coordinates. */
+/** Returns the layout of the unzoomed court, with its origin in page coordinates. */
 async function getPageLayout(
   page: Page,
   viewRange: ViewRange,
 ): Promise<CourtLayout> {
   const box = await getBox(page.getByTestId('court'));
+  const viewport = page.viewportSize() ?? box;
   const layout = computeCourtLayout({
     width: box.width,
     height: box.height,
     viewRange,
+    isRotated: viewport.width > viewport.height,
   });
   return {
     ...layout,
