@@ -60,7 +60,7 @@ test('Board actions', async ({page, t, captureScreen}) => {
   const openers = {
     wait: t('board.action.waitLabel', {wait: t('board.action.autoWait')}),
     action: t('board.action.edit'),
-    view: t('board.view.label', {range: t('board.view.ranges.half')}),
+
     rename: 'Paralela, right wing',
     menu: t('common.more'),
   };
@@ -69,6 +69,10 @@ test('Board actions', async ({page, t, captureScreen}) => {
     await captureScreen(`board-sheet-${name}`);
     await getButton(page, t('common.close')).tap({position: {x: 8, y: 8}});
   }
+  await tapButton(page, t('common.more'));
+  await tapButton(page, t('board.view.title'));
+  await captureScreen('board-sheet-view');
+  await tapRadio(page, t('board.view.ranges.half'));
   await getActionCards(page).first().tap();
   await tapPiece(page, 'red-1');
   await getActionCards(page).nth(2).tap();

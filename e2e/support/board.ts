@@ -22,7 +22,7 @@ import {dragFingers, getBox, getCenter} from './touch';
 export async function openFlow(page: Page, title: string): Promise<void> {
   await getVisibleText(page, title).tap();
   await page.getByRole('tab', {name: 'Actions'}).waitFor();
-  await getButton(page, /^Court view/).waitFor();
+  await page.getByTestId('court').locator('svg').first().waitFor();
 }
 
 /** Starts the app with `flow` stored, and opens it on the Board. */

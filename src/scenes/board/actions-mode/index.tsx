@@ -8,19 +8,21 @@ import {Touchable} from 'src/components/Touchable';
 import {OWN_GOAL_CENTER} from 'src/domain/court/court';
 import {isPositionVisible} from 'src/domain/court/layout';
 import {CourtDock, CourtHint} from 'src/scenes/board/stage/CourtDock';
-import {hasSideMargin} from 'src/scenes/board/stage/hasSideMargin';
 import {useStage} from 'src/scenes/board/stage/StageContext';
 import {TouchLayer} from 'src/scenes/board/touch-layer';
 import {styles} from './styles';
 import {useActionsViewModel} from './useActionsViewModel';
 
+const MIN_WIDTH_FOR_CHIPS = 340;
+
 export function ActionsOverlay(): ReactElement {
   const {layout} = useStage();
   const {touchHandlers, buttons, hint} = useActionsViewModel();
-  // A row of buttons would cover the lower goal, so they stack beside the court.
-  const isStacked =
-    hasSideMargin(layout) && isPositionVisible(layout, OWN_GOAL_CENTER);
-  const isCompact = isStacked || buttons.length > 2;
+  // A row of buttons would cover a touchline or the lower goal, so there they stack at the edge.
+  const isOwnGoalVisible = isPositionVisible(layout, OWN_GOAL_CENTER);
+  const isStacked = layout.isRotated ? !isOwnGoalVisible : isOwnGoalVisible;
+  const isCompact =
+    isStacked || buttons.length > 2 || layout.width < MIN_WIDTH_FOR_CHIPS;
   return (
     <>
       <TouchLayer {...touchHandlers} />
@@ -28,7 +30,7 @@ export function ActionsOverlay(): ReactElement {
         <View
           style={[
             styles.buttons,
-            !isStacked && styles.buttonRow,
+            isStacked ? styles.buttonColumn : styles.buttonRow,
             layout.isRotated && styles.leadingButtons,
           ]}>
           {buttons.map(button =>
@@ -58,6 +60,7 @@ export function ActionsOverlay(): ReactElement {
         {hint && (
           <CourtHint text={hint.text}>
             <IconButton
+              variant="overlay"
               icon={hint.icon}
               label={hint.label}
               onPress={hint.onPress}

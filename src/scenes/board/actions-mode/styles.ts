@@ -3,14 +3,17 @@ import {colors, radii, sizes, spacing} from 'src/theme';
 
 export const styles = StyleSheet.create({
   buttons: {
-    maxWidth: '100%',
-    alignSelf: 'flex-end',
-    justifyContent: 'flex-end',
+    width: '100%',
     gap: spacing.xxs,
     pointerEvents: 'box-none',
   },
-  buttonRow: {flexDirection: 'row', flexWrap: 'wrap'},
-  leadingButtons: {alignSelf: 'flex-start'},
+  buttonRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  buttonColumn: {alignItems: 'flex-end'},
+  leadingButtons: {alignItems: 'flex-start', justifyContent: 'flex-start'},
   compactButton: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -47,14 +47,14 @@ function Recording({defenderId}: {readonly defenderId: string}): ReactElement {
     <>
       <TouchLayer {...touchHandlers} />
       <View style={styles.recordingFrame}>
+        {countdown > 0 && (
+          <View style={styles.countdown}>
+            <Text variant="display" color="gold">
+              {countdown}
+            </Text>
+          </View>
+        )}
         <CourtDock>
-          {countdown > 0 && (
-            <View style={styles.countdown}>
-              <Text variant="display" color="gold">
-                {countdown}
-              </Text>
-            </View>
-          )}
           <CourtHint
             text={t(
               countdown > 0

@@ -4,7 +4,7 @@ import {colors, radii, sizes, spacing} from 'src/theme';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   untouchable: {pointerEvents: 'none'},
-  tracks: {height: 2 * sizes.touchTarget + spacing.xs},
+  tracks: {height: 1.6 * sizes.touchTarget},
   trackRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   recordingFrame: {
     ...StyleSheet.absoluteFill,
@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   countdown: {
+    margin: spacing.xs,
     width: 64,
     height: 64,
     alignItems: 'center',

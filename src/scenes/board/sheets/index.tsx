@@ -41,6 +41,11 @@ export function BoardSheets({
             },
           },
           {
+            icon: 'share-variant-outline',
+            title: t('common.share'),
+            onPress: () => onOpenSheet('share'),
+          },
+          {
             icon: 'pencil-outline',
             title: t('common.rename'),
             onPress: () => onOpenSheet('rename'),
@@ -49,6 +54,17 @@ export function BoardSheets({
             icon: 'flip-horizontal',
             title: t('board.menu.mirror'),
             onPress: viewModel.mirrorBoard,
+          },
+          {
+            icon: 'soccer-field',
+            title: t('board.view.title'),
+            onPress: () => onOpenSheet('view'),
+          },
+          {
+            icon: 'grid',
+            title: t('board.view.grid'),
+            isOn: flow.gridOn,
+            onPress: viewModel.toggleGrid,
           },
           {
             icon: 'vector-polyline',

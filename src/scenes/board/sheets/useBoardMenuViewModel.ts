@@ -13,6 +13,7 @@ interface BoardMenuViewModel {
 
   mirrorBoard(): void;
   togglePaths(): void;
+  toggleGrid(): void;
   enableCheck(): void;
   setBallTimingMode(mode: BallTimingMode): void;
   setViewRange(viewRange: ViewRange): void;
@@ -27,6 +28,8 @@ export function useBoardMenuViewModel(): BoardMenuViewModel {
     renameFlow: title => applyEdit(current => ({...current, title})),
     mirrorBoard: () => applyEdit(mirrorFlow),
     enableCheck: () => setTools({isCheckEnabled: true}),
+    toggleGrid: () =>
+      applyEdit(current => ({...current, gridOn: !current.gridOn})),
     togglePaths: () => setTools({arePathsVisible: !tools.arePathsVisible}),
     setBallTimingMode: ballTimingMode => {
       applyEdit(current => refitWaits({...current, ballTimingMode}));

@@ -39,15 +39,13 @@ interface HintProps {
 /** Says what the next gesture on the court does. */
 export function CourtHint({text, children}: HintProps): ReactElement {
   return (
-    <CourtBar>
-      <Text
-        variant="labelSmall"
-        color="gold"
-        aria-live="polite"
-        style={[styles.hintText, !children && styles.loneHintText]}>
-        {text}
-      </Text>
+    <View style={styles.hintRow}>
+      <View style={styles.hint}>
+        <Text variant="labelSmall" color="gold" aria-live="polite">
+          {text}
+        </Text>
+      </View>
       {children}
-    </CourtBar>
+    </View>
   );
 }
