@@ -9,19 +9,26 @@ import {
 import {countCharacters} from 'src/domain/text';
 import {checkUniqueIds} from './checkFlowIntegrity';
 
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/** UTF-8 cannot encode an unpaired surrogate, so SQLite would return a different, possibly longer, string. */
+const wellFormedStringSchema = z
+  .string()
+  .overwrite(text =>
+    text.replace(SURROGATES, match => (match.length === 2 ? match : '\ufffd')),
+  );
+
 /** A string whose length is counted in code points. A code point has at most two UTF-16 units. */
 export function defineText(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .refine(
-      text =>
-        text.length <= maxLength ||
-        (text.length <= 2 * maxLength && countCharacters(text) <= maxLength),
-      {
-        message: `must have at most ${maxLength} characters`,
-        params: {isLimit: true},
-      },
-    );
+  return wellFormedStringSchema.refine(
+    text =>
+      text.length <= maxLength ||
+      (text.length <= 2 * maxLength && countCharacters(text) <= maxLength),
+    {
+      message: `must have at most ${maxLength} characters`,
+      params: {isLimit: true},
+    },
+  );
 }
 
 export function defineNumber({min, max}: NumberRange): z.ZodNumber {
@@ -102,8 +109,7 @@ export function defineNullable<Value>(
 }
 
 // Ids are object keys in the timeline and the store, so the names of inherited properties are refused.
-export const idSchema = z
-  .string()
+export const idSchema = wellFormedStringSchema
   .min(1)
   .max(MAX_ID_LENGTH)
   .refine(
