@@ -1,4 +1,4 @@
-import type {Team} from 'src/domain/library/types';
+import type {Member, Team} from 'src/domain/library/types';
 
 function hasSameContent(first: Team, second: Team): boolean {
   return (
@@ -12,6 +12,30 @@ function hasSameContent(first: Team, second: Team): boolean {
   );
 }
 
+/** Shirt numbers are unique, so a backup member is skipped if a member that stays has its number. */
+function mergeMembers(
+  backupMembers: readonly Member[],
+  localMembers: readonly Member[],
+  isBackupNewer: boolean,
+): Member[] {
+  const membersById = new Map(localMembers.map(member => [member.id, member]));
+  const candidates = backupMembers.filter(
+    ({id}) => isBackupNewer || !membersById.has(id),
+  );
+  const candidateIds = new Set(candidates.map(({id}) => id));
+  const usedNumbers = new Set(
+    localMembers
+      .filter(({id}) => !candidateIds.has(id))
+      .map(({number}) => number),
+  );
+  for (const member of candidates) {
+    if (!usedNumbers.has(member.number)) {
+      membersById.set(member.id, member);
+    }
+  }
+  return [...membersById.values()];
+}
+
 /**
  * Returns a team with the members of both, or null if that equals `localTeam`. The more recently updated
  * team decides the name and the members that both have.
@@ -23,20 +47,14 @@ export function mergeTeams(
   if (!backupTeam || !localTeam) {
     return backupTeam;
   }
-  const [olderTeam, newerTeam] =
-    backupTeam.updatedAt > localTeam.updatedAt
-      ? [localTeam, backupTeam]
-      : [backupTeam, localTeam];
-  // A Map keeps the position of a key's first insertion and the value of its last.
-  const membersById = new Map(
-    [...localTeam.members, ...olderTeam.members, ...newerTeam.members].map(
-      member => [member.id, member],
-    ),
-  );
+  const isBackupNewer = backupTeam.updatedAt > localTeam.updatedAt;
+  const [olderTeam, newerTeam] = isBackupNewer
+    ? [localTeam, backupTeam]
+    : [backupTeam, localTeam];
   const mergedTeam: Team = {
     id: localTeam.id,
     name: newerTeam.name || olderTeam.name,
-    members: [...membersById.values()],
+    members: mergeMembers(backupTeam.members, localTeam.members, isBackupNewer),
     updatedAt: newerTeam.updatedAt,
   };
   return hasSameContent(mergedTeam, localTeam) ? null : mergedTeam;

@@ -1,6 +1,6 @@
 import type {Flow} from 'src/domain/flow/types';
 import {canCreateFlow, type Entitlement} from 'src/domain/library/entitlement';
-import type {LibraryItem} from 'src/domain/library/types';
+import type {LibraryItem, Note} from 'src/domain/library/types';
 import {adoptLocalIds} from './adoptLocalIds';
 import type {Library} from './library';
 import {mergeTeams} from './mergeTeams';
@@ -34,6 +34,28 @@ export interface RestorePlan {
   readonly overCapFlowCount: number;
 }
 
+function countEntries(item: LibraryItem | Note): number {
+  return 'entries' in item ? item.entries.length : 0;
+}
+
+/** Deleting a flow removes its note entries without changing updatedAt. They return with the flow. */
+function isOutdated(localItem: LibraryItem, backupItem: LibraryItem): boolean {
+  return localItem.updatedAt === backupItem.updatedAt
+    ? countEntries(localItem) < countEntries(backupItem)
+    : localItem.updatedAt < backupItem.updatedAt;
+}
+
+/**
+ * Filing, pinning and tagging do not change updatedAt, so the device's values may be the newer ones.
+ * Keeping `received` means that an update neither takes nor frees a slot.
+ */
+function keepLocalFields<Item extends LibraryItem>(
+  backupItem: Item,
+  {folderId, pinned, tags, received}: Item,
+): Item {
+  return {...backupItem, folderId, pinned, tags, received};
+}
+
 function partitionItems<Item extends LibraryItem>(
   backupItems: readonly Item[],
   localItems: readonly Item[],
@@ -52,9 +74,8 @@ function partitionItems<Item extends LibraryItem>(
       partition.blocked.push(item);
     } else if (!localItem) {
       partition.added.push(item);
-    } else if (item.updatedAt > localItem.updatedAt) {
-      // Keeping the device's `received` value means that an update neither takes nor frees a slot.
-      partition.updated.push({...item, received: localItem.received});
+    } else if (isOutdated(localItem, item)) {
+      partition.updated.push(keepLocalFields(item, localItem));
     } else {
       partition.unchanged.push(item);
     }
@@ -72,6 +93,21 @@ function applyFlowCap(flows: readonly Flow[], target: RestoreTarget): Flow[] {
     ownFlowCount++;
     return flow;
   });
+}
+
+/** Clears each piece's memberId that is not in `memberIds`. The piece keeps its name and number. */
+function detachMissingMembers(
+  flow: Flow,
+  memberIds: ReadonlySet<string>,
+): Flow {
+  return {
+    ...flow,
+    pieces: flow.pieces.map(piece =>
+      piece.memberId === null || memberIds.has(piece.memberId)
+        ? piece
+        : {...piece, memberId: null},
+    ),
+  };
 }
 
 function countReceivedFlows(flows: readonly Flow[]): number {
@@ -96,13 +132,17 @@ export function planRestore(
   const flows = partitionItems(source.flows, library.flows, unreadableIds);
   const notes = partitionItems(source.notes, library.notes, unreadableIds);
   const addedFlows = applyFlowCap(flows.added, target);
+  const team = mergeTeams(source.team, library.team);
+  const memberIds = new Set((team ?? library.team)?.members.map(({id}) => id));
   return {
     changes: {
-      flows: [...addedFlows, ...flows.updated],
+      flows: [...addedFlows, ...flows.updated].map(flow =>
+        detachMissingMembers(flow, memberIds),
+      ),
       notes: [...notes.added, ...notes.updated],
       folders: listMissingRecords(source.folders, library.folders),
       formations: listMissingRecords(source.formations, library.formations),
-      team: mergeTeams(source.team, library.team),
+      team,
     },
     flows,
     notes,
