@@ -1,10 +1,7 @@
 export const importing = {
   title: 'Import',
   import: 'Import',
-  note: 'Note',
   entryCount: {one: '%{count} entry', other: '%{count} entries'},
-  minutes: '%{minutes} min',
-  untitledEntry: 'Untitled',
   defenceModes: {
     auto: 'Auto defence',
     manual: 'Manual defence',

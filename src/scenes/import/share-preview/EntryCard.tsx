@@ -1,18 +1,19 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'src/components/Card';
-import {CourtThumbnail} from 'src/components/CourtThumbnail';
-import {Icon} from 'src/components/Icon';
 import {Text} from 'src/components/Text';
+import {EntryThumbnail} from 'src/features/notes/EntryThumbnail';
+import type {ResolvedEntry} from 'src/features/notes/resolveEntries';
 import {useTranslation} from 'src/i18n';
-import {THUMBNAIL_SIZE, styles} from './styles';
-import type {PreviewEntry} from './useSharePreviewViewModel';
+import {styles} from './styles';
 
 interface Props {
-  readonly entry: PreviewEntry;
+  readonly entry: ResolvedEntry;
   readonly isSelected: boolean;
   readonly onSelect: () => void;
 }
+
+const THUMBNAIL_SIZE = 48;
 
 /** Only an entry with a flow can be selected. */
 export function EntryCard({entry, isSelected, onSelect}: Props): ReactElement {
@@ -24,16 +25,10 @@ export function EntryCard({entry, isSelected, onSelect}: Props): ReactElement {
       isSelected={isSelected}
       onPress={entry.flow ? onSelect : undefined}
       style={styles.entry}>
-      {entry.flow ? (
-        <CourtThumbnail flow={entry.flow} size={THUMBNAIL_SIZE} />
-      ) : (
-        <View style={styles.entryIcon}>
-          <Icon name="timer-outline" color="textSecondary" />
-        </View>
-      )}
+      <EntryThumbnail entry={entry} size={THUMBNAIL_SIZE} />
       <View style={styles.fill}>
         <Text variant="label" numberOfLines={1}>
-          {entry.title}
+          {entry.displayTitle}
         </Text>
         {entry.description !== '' && (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -42,7 +37,7 @@ export function EntryCard({entry, isSelected, onSelect}: Props): ReactElement {
         )}
       </View>
       <Text variant="label" color="gold">
-        {t('importing.minutes', {minutes: entry.minutes})}
+        {t('notes.minutes', {minutes: entry.minutes})}
       </Text>
     </Card>
   );

@@ -2,9 +2,10 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'src/components/Card';
 import {Text} from 'src/components/Text';
+import type {Flow} from 'src/domain/flow/types';
+import type {Note} from 'src/domain/library/types';
 import {MAX_FREE_FLOW_COUNT} from 'src/domain/limits';
-import {computeEntryTimes} from 'src/domain/note/timing';
-import type {ShareFile} from 'src/domain/schema/fileSchema';
+import {getTotalMinutes} from 'src/domain/note/timing';
 import {useTranslation} from 'src/i18n';
 import {formatFlowSummary} from 'src/i18n/flowLabels';
 import type {Translate} from 'src/i18n/types';
@@ -12,45 +13,40 @@ import {StatusLine} from 'src/scenes/import/StatusLine';
 import {styles} from './styles';
 
 interface Props {
-  readonly file: ShareFile;
-  readonly hasFlowCap: boolean;
+  readonly item: Flow | Note;
+  readonly hasCapHint: boolean;
 }
 
-function listDetails(t: Translate, file: ShareFile): string[] {
-  if (file.format === 'paralela.note') {
+function listDetails(t: Translate, item: Flow | Note): string[] {
+  if ('entries' in item) {
     return [
-      t('importing.note'),
-      t('importing.entryCount', {count: file.note.entries.length}),
-      t('importing.minutes', {
-        minutes: computeEntryTimes(file.note.entries).at(-1)?.endMinute ?? 0,
-      }),
+      t('notes.title'),
+      t('importing.entryCount', {count: item.entries.length}),
+      t('notes.minutes', {minutes: getTotalMinutes(item)}),
     ];
   }
-  const summary = formatFlowSummary(t, file.flow);
-  return file.flow.kind === 'tactics'
-    ? [summary, t(`importing.defenceModes.${file.flow.defenceMode}`)]
+  const summary = formatFlowSummary(t, item);
+  return item.kind === 'tactics'
+    ? [summary, t(`importing.defenceModes.${item.defenceMode}`)]
     : [summary];
 }
 
-export function FileSummary({file, hasFlowCap}: Props): ReactElement {
+export function FileSummary({item, hasCapHint}: Props): ReactElement {
   const t = useTranslation();
-  const isFlowFile = file.format === 'paralela.flow';
   return (
     <Card style={styles.summary}>
       <View style={styles.summaryHeading}>
-        <Text variant="heading">
-          {isFlowFile ? file.flow.title : file.note.title}
-        </Text>
+        <Text variant="heading">{item.title}</Text>
         <Text variant="bodySmall" color="textSecondary">
-          {listDetails(t, file).join(' · ')}
+          {listDetails(t, item).join(' · ')}
         </Text>
       </View>
-      {!isFlowFile && file.note.description !== '' && (
+      {'description' in item && item.description !== '' && (
         <Text variant="bodySmall" numberOfLines={2}>
-          {file.note.description}
+          {item.description}
         </Text>
       )}
-      {hasFlowCap && (isFlowFile || file.flows.length > 0) && (
+      {hasCapHint && (
         <StatusLine
           tone="positive"
           message={t('importing.capHint', {max: MAX_FREE_FLOW_COUNT})}

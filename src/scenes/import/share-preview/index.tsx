@@ -43,7 +43,10 @@ export function SharePreview({file, onBack}: Props): ReactElement {
         <FlatList
           data={viewModel.entries}
           ListHeaderComponent={
-            <FileSummary file={file} hasFlowCap={viewModel.hasFlowCap} />
+            <FileSummary
+              item={viewModel.item}
+              hasCapHint={viewModel.hasCapHint}
+            />
           }
           renderItem={({item, index}) => (
             <EntryCard

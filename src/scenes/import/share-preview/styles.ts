@@ -1,7 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii, spacing} from 'src/theme';
-
-export const THUMBNAIL_SIZE = 48;
+import {spacing} from 'src/theme';
 
 export const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
@@ -19,13 +17,5 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
-  },
-  entryIcon: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.md,
-    backgroundColor: colors.control,
   },
 });

@@ -1,41 +1,29 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useAppDispatch, useAppSelector} from 'src/data/redux/hooks';
 import {selectPreferences} from 'src/data/redux/preferences/preferencesSlice';
 import {importShareFile} from 'src/data/redux/transfer/importShareFile';
-import type {NoteFile, ShareFile} from 'src/domain/schema/fileSchema';
-import type {SharedFlow} from 'src/domain/schema/flowSchema';
+import type {Flow, FlowContent} from 'src/domain/flow/types';
+import type {Note} from 'src/domain/library/types';
+import type {ShareFile} from 'src/domain/schema/fileSchema';
+import {buildReceivedItems} from 'src/domain/share-file/buildReceivedItems';
+import {
+  resolveEntries,
+  type ResolvedEntry,
+} from 'src/features/notes/resolveEntries';
 import {useTranslation} from 'src/i18n';
-import type {Translate} from 'src/i18n/types';
 import {useSubmission, type Submission} from 'src/scenes/import/useSubmission';
 
-export interface PreviewEntry {
-  readonly title: string;
-  readonly minutes: number;
-  readonly description: string;
-  readonly flow: SharedFlow | null;
-}
-
 interface SharePreviewViewModel {
+  /** The flow or note that the file carries. */
+  readonly item: Flow | Note;
   /** The flow on the court. Null for a note whose entries have no flows. */
-  readonly flow: SharedFlow | null;
+  readonly flow: FlowContent | null;
   /** Empty for a flow file. */
-  readonly entries: readonly PreviewEntry[];
+  readonly entries: readonly ResolvedEntry[];
   readonly selectedEntryIndex: number;
-  readonly hasFlowCap: boolean;
+  readonly hasCapHint: boolean;
   readonly submission: Submission;
   selectEntry(entryIndex: number): void;
-}
-
-function listEntries(t: Translate, {note, flows}: NoteFile): PreviewEntry[] {
-  return note.entries.map(({flowId, title, minutes, description}) => {
-    const flow = flows.find(({id}) => id === flowId) ?? null;
-    return {
-      title: title || flow?.title || t('importing.untitledEntry'),
-      minutes,
-      description,
-      flow,
-    };
-  });
 }
 
 export function useSharePreviewViewModel(
@@ -45,7 +33,8 @@ export function useSharePreviewViewModel(
   const dispatch = useAppDispatch();
   const {unlimitedFlows} = useAppSelector(selectPreferences);
   const isFlowFile = file.format === 'paralela.flow';
-  const entries = isFlowFile ? [] : listEntries(t, file);
+  const {flows, notes} = useMemo(() => buildReceivedItems(file), [file]);
+  const entries = notes.flatMap(note => resolveEntries(t, {note, flows}));
   const [selectedEntryIndex, selectEntry] = useState(
     entries.findIndex(entry => entry.flow !== null),
   );
@@ -54,10 +43,11 @@ export function useSharePreviewViewModel(
     t(isFlowFile ? 'importing.flowImported' : 'importing.noteImported'),
   );
   return {
-    flow: isFlowFile ? file.flow : (entries[selectedEntryIndex]?.flow ?? null),
+    item: isFlowFile ? flows[0] : notes[0],
+    flow: isFlowFile ? flows[0] : (entries[selectedEntryIndex]?.flow ?? null),
     entries,
     selectedEntryIndex,
-    hasFlowCap: !unlimitedFlows,
+    hasCapHint: !unlimitedFlows && flows.length > 0,
     submission,
     selectEntry,
   };
