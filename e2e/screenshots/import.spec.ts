@@ -82,3 +82,28 @@ test('Restore', async ({page, t, captureScreen}) => {
   await tapButton(page, t('backup.preview.restore'));
   await captureScreen('restore-write-failed');
 });
+
+test('Back up', async ({page, t, captureScreen}) => {
+  await openApp(page, library);
+  await tapButton(page, t('home.settings'));
+  await page.evaluate(({id, title}) => {
+    const {repositories, fileSharing} = window.preview.services;
+    repositories.flows.list = async () => ({
+      items: [],
+      unreadableItems: [{id, title}],
+    });
+    fileSharing.writeFile = () =>
+      new Promise((_, reject) =>
+        window.addEventListener('rejectWrite', reject),
+      );
+  }, play);
+  await getVisibleText(page, t('backup.backUp.title')).tap();
+  await captureScreen('backup-unreadable');
+  await tapButton(page, t('backup.unreadable.confirm'));
+  await captureScreen('backup-pending');
+  await page.evaluate(() => window.dispatchEvent(new Event('rejectWrite')));
+  await captureScreen('backup-failed');
+  await receiveFiles(page, serializeBackupFile(library, LIBRARY_TIMESTAMP));
+  await getButton(page, t('backup.preview.restore')).waitFor();
+  await captureScreen('restore-unreadable');
+});
