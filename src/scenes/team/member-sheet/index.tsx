@@ -37,7 +37,6 @@ function MemberForm({
         <TextField
           {...viewModel.numberField}
           label={t('team.number')}
-          autoFocus={isAdding}
           selectTextOnFocus={!isAdding}
           inputMode="numeric"
           returnKeyType="next"
@@ -48,7 +47,6 @@ function MemberForm({
         <TextField
           {...viewModel.nameField}
           label={t('common.name')}
-          autoFocus={!isAdding}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"

@@ -1,5 +1,5 @@
-import {useRef, useState, type RefObject} from 'react';
-import {AccessibilityInfo, TextInput} from 'react-native';
+import {useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import type {Member} from 'src/domain/library/types';
 import {
   addMembers,
@@ -21,9 +21,11 @@ export interface MemberFormProps {
 }
 
 interface FieldProps {
-  readonly ref: RefObject<TextInput | null>;
+  /** TextField takes the focus each time this becomes true. */
+  readonly autoFocus: boolean;
   readonly value: string;
   readonly error: string | null;
+  onFocus(): void;
   onChangeText(text: string): void;
 }
 
@@ -53,17 +55,17 @@ export function useMemberFormViewModel({
   const [input, setInput] = useState(initialInput);
   const [errors, setErrors] = useState<readonly MemberError[]>([]);
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
-  const inputRefs = {
-    number: useRef<TextInput>(null),
-    name: useRef<TextInput>(null),
-  };
+  const [focusedField, setFocusedField] = useState<keyof MemberInput>(
+    member ? 'name' : 'number',
+  );
 
   function getFieldProps(field: keyof MemberInput): FieldProps {
     const fieldError = errors.find(error => error.field === field);
     return {
-      ref: inputRefs[field],
+      autoFocus: field === focusedField,
       value: input[field],
       error: fieldError ? formatMemberError(t, fieldError) : null,
+      onFocus: () => setFocusedField(field),
       onChangeText: text => {
         setInput(current => ({...current, [field]: text}));
         setErrors(current => current.filter(error => error.field !== field));
@@ -77,7 +79,7 @@ export function useMemberFormViewModel({
       AccessibilityInfo.announceForAccessibility(message);
       setAddedMessage(message);
       setInput(EMPTY_INPUT);
-      inputRefs.number.current?.focus();
+      setFocusedField('number');
     }
   }
 
@@ -111,7 +113,7 @@ export function useMemberFormViewModel({
       input.name !== initialInput.name || input.number !== initialInput.number,
     hasSaveError,
     addedMessage,
-    focusName: () => inputRefs.name.current?.focus(),
+    focusName: () => setFocusedField('name'),
     submitMember,
   };
 }
