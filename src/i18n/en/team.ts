@@ -44,9 +44,9 @@ export const team = {
     empty: {
       title: 'No saved formations',
       message:
-        'Open a tactics flow, drag your players into position in Set up, then tap the save button under the court.',
+        'Open a tactics flow, drag your players into position in Set up, then tap the save button.',
     },
-    usageHint: 'Saved formations appear in New flow, after the standard ones.',
+    usageHint: 'Saved formations appear in New flow.',
     source: 'Starting positions',
     sourceHint: 'Your players, and who has the ball',
     noPositions: 'This flow has no positions to save.',

@@ -3,13 +3,13 @@ import {ScrollView} from 'react-native';
 import {Button} from 'src/components/Button';
 import {Card} from 'src/components/Card';
 import {ColumnGrid} from 'src/components/ColumnGrid';
-import {EmptyState} from 'src/components/EmptyState';
 import {ErrorState} from 'src/components/ErrorState';
 import {IconButton} from 'src/components/IconButton';
 import {LoadingState} from 'src/components/LoadingState';
 import {SectionTitle} from 'src/components/SectionTitle';
 import {Text} from 'src/components/Text';
 import {useTranslation} from 'src/i18n';
+import {EmptyFormations} from './EmptyFormations';
 import {FormationSummary} from './FormationSummary';
 import {styles} from './styles';
 import type {FormationsViewModel} from './useFormationsViewModel';
@@ -40,11 +40,7 @@ export function FormationList({viewModel}: Props): ReactElement {
         </Text>
       )}
       {formations.length === 0 && !unsavedFormation ? (
-        <EmptyState
-          icon="content-save-outline"
-          title={t('team.formations.empty.title')}
-          message={t('team.formations.empty.message')}
-        />
+        <EmptyFormations />
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
           {unsavedFormation && (

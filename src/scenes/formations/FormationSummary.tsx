@@ -1,9 +1,8 @@
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {CourtThumbnail} from 'src/components/CourtThumbnail';
 import {Text} from 'src/components/Text';
 import type {Formation} from 'src/domain/flow/types';
-import {createTacticsFlow} from 'src/domain/presets/createTacticsFlow';
+import {FormationThumbnail} from './FormationThumbnail';
 import {styles} from './styles';
 
 const THUMBNAIL_SIZE = 92;
@@ -20,18 +19,9 @@ export function FormationSummary({
   subtitle,
   children,
 }: Props): ReactElement {
-  const flow = useMemo(
-    () =>
-      createTacticsFlow({
-        title: formation.name,
-        formation,
-        defenceMode: 'none',
-      }),
-    [formation],
-  );
   return (
     <View style={styles.summary}>
-      <CourtThumbnail flow={flow} size={THUMBNAIL_SIZE} />
+      <FormationThumbnail formation={formation} size={THUMBNAIL_SIZE} />
       <View style={styles.texts}>
         <Text variant="subheading" numberOfLines={3}>
           {formation.name}

@@ -66,6 +66,7 @@ export function SettingsScene({
                 role="radiogroup"
                 aria-label={t('settings.sections.language')}>
                 <ListRow
+                  icon="cellphone"
                   title={t('settings.deviceLanguage')}
                   isChecked={chosenLanguage === null}
                   onPress={() => chooseLanguage(null)}
@@ -73,6 +74,7 @@ export function SettingsScene({
                 {LANGUAGE_CODES.map(code => (
                   <ListRow
                     key={code}
+                    icon="translate"
                     title={LANGUAGES[code].name}
                     isChecked={code === chosenLanguage}
                     onPress={() => chooseLanguage(code)}
