@@ -38,6 +38,7 @@ export const team = {
     added: {one: '%{count} member added', other: '%{count} members added'},
   },
   formations: {
+    /** The header has room for 18 characters at 320 pt. */
     title: 'Custom formations',
     saved: 'Saved formations',
     playerCount: {one: '%{count} player', other: '%{count} players'},
