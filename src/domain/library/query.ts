@@ -95,8 +95,10 @@ export function mergeDrafts<Item extends LibraryItem>(
   drafts: Readonly<Record<string, Item>>,
   query: LibraryQuery,
 ): Item[] {
+  // An insertion between the reads of two pages repeats an item.
+  const storedById = new Map(storedItems.map(item => [item.id, item]));
   return [
-    ...storedItems.filter(item => !(item.id in drafts)),
+    ...[...storedById.values()].filter(item => !(item.id in drafts)),
     ...queryItems(Object.values(drafts), query),
   ].sort(compareItems);
 }

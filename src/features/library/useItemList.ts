@@ -28,6 +28,7 @@ const {useInfiniteQueryState, useInfiniteQuerySubscription} =
 export function useItemList(
   kind: LibraryItemKind,
   query: LibraryQuery,
+  firstPageSize: number = PAGE_SIZE,
 ): PagedList<FlowOrNote> {
   // A covered scene stops querying, so that autosave does not reload its list.
   const listArguments = useIsFocused() ? {kind, query} : skipToken;
@@ -50,7 +51,7 @@ export function useItemList(
 
   // When the scene regains focus it reloads as many rows as it had, which keeps the scroll offset.
   const lastRange = isSameQuery(loadedQuery, query) && data?.pageParams.at(-1);
-  const limit = lastRange ? lastRange.offset + lastRange.limit : PAGE_SIZE;
+  const limit = lastRange ? lastRange.offset + lastRange.limit : firstPageSize;
   const {fetchNextPage, refetch} = useInfiniteQuerySubscription(listArguments, {
     initialPageParam: {offset: 0, limit},
   });

@@ -15,10 +15,12 @@ import {useFlowCreation} from 'src/features/purchases/useFlowCreation';
 import type {UpgradeSheetProps} from 'src/features/purchases/useUpgradeSheet';
 import {useTranslation} from 'src/i18n';
 import {useAppNavigation} from 'src/navigation/routes';
+import {useWindowLayout} from 'src/theme/useWindowLayout';
 import {
   useLibraryFilters,
   type LibraryFilters,
 } from './filter-bar/useLibraryFilters';
+import {getFirstPageSize} from './item-grid/getFirstPageSize';
 import {useHomeSheets, type HomeSheets} from './sheets/useHomeSheets';
 import {useDeletion, type Deletion} from './useDeletion';
 
@@ -54,7 +56,8 @@ export function useHomeViewModel(kind: LibraryItemKind): HomeViewModel {
   const navigation = useAppNavigation();
   const creation = useFlowCreation();
   const filters = useLibraryFilters(kind);
-  const list = useItemList(kind, filters.query);
+  const firstPageSize = getFirstPageSize(useWindowLayout());
+  const list = useItemList(kind, filters.query, firstPageSize);
   const sheets = useHomeSheets(kind, filters, creation);
   const deletion = useDeletion(kind);
   const {folderId} = filters.query;

@@ -4,6 +4,9 @@ import {EmptyState} from 'src/components/EmptyState';
 import {hasTextOrTagFilter, type LibraryQuery} from 'src/domain/library/query';
 import type {LibraryItemKind} from 'src/domain/library/types';
 import {useTranslation} from 'src/i18n';
+import {breakpoints} from 'src/theme';
+import {useWindowLayout} from 'src/theme/useWindowLayout';
+import {styles} from './styles';
 
 interface Props {
   readonly kind: LibraryItemKind;
@@ -13,23 +16,25 @@ interface Props {
 
 export function NoResults({kind, query, onShowAll}: Props): ReactElement {
   const t = useTranslation();
+  const hasRoomForIcon = useWindowLayout().height >= breakpoints.medium;
   const button = (
     <Button
       variant="secondary"
       label={t(`home.showAll.${kind}`)}
       onPress={onShowAll}
+      style={styles.showAllButton}
     />
   );
   return hasTextOrTagFilter(query) ? (
     <EmptyState
-      icon="magnify"
+      icon={hasRoomForIcon ? 'magnify' : undefined}
       title={t('home.noResults.title')}
       message={t('home.noResults.message')}>
       {button}
     </EmptyState>
   ) : (
     <EmptyState
-      icon="folder-open-outline"
+      icon={hasRoomForIcon ? 'folder-open-outline' : undefined}
       title={t('home.emptyFolder.title')}
       message={t(`home.emptyFolder.${kind}`)}>
       {button}

@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   column: {flex: 1, maxWidth: 400, alignSelf: 'stretch'},
+  showAllButton: {alignSelf: 'center'},
   illustration: {
     overflow: 'hidden',
     boxShadow: shadows.header,

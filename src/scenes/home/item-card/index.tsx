@@ -15,6 +15,8 @@ import {ItemBadges} from './ItemBadges';
 import {NoteThumbnail} from './NoteThumbnail';
 import {styles} from './styles';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface Props {
   readonly item: FlowOrNote;
   readonly now: number;
@@ -40,6 +42,11 @@ export const ItemCard = memo(function ItemCardView({
 }: Props): ReactElement {
   const localization = useLocalization();
   const t = localization.translate;
+  const updatedTime = formatRelativeTime(
+    localization,
+    item.updatedAt,
+    now,
+  ).replace(/ /g, NO_BREAK_SPACE);
   // The menu button is a sibling of the main button, because screen readers cannot reach a nested one.
   return (
     <Card testID="item-card" style={styles.card}>
@@ -62,7 +69,7 @@ export const ItemCard = memo(function ItemCardView({
             </Text>
           )}
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {`${formatSummary(t, item)} · ${formatRelativeTime(localization, item.updatedAt, now)}`}
+            {`${formatSummary(t, item)} · ${updatedTime}`}
           </Text>
           <ItemBadges item={item} />
         </View>

@@ -10,7 +10,7 @@ import {styles} from './styles';
 import {useCurrentTime} from './useCurrentTime';
 
 const INITIAL_ROW_COUNT = 6;
-const NARROW_COLUMN_WIDTH = 340;
+const NARROW_COLUMN_WIDTH = 350;
 
 interface Props {
   readonly list: PagedList<FlowOrNote>;
@@ -61,7 +61,7 @@ export function ItemGrid({
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
       windowSize={3}
       onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={0.5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
