@@ -24,7 +24,10 @@ export default defineConfig({
     launchOptions: {executablePath: findChromium()},
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    // A bundle loads much faster than the dev server's modules, and development mode keeps React's warnings.
+    command: `npm run dev -- build --mode development --logLevel error && npm run dev -- preview --port ${port} --strictPort`,
+    env: {NODE_ENV: 'development'},
+    timeout: 300_000,
     cwd: __dirname,
     port,
     reuseExistingServer: !process.env.CI,
