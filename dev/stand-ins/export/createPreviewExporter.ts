@@ -51,7 +51,9 @@ export function createPreviewExporter(files: Map<string, Blob>): Exporter {
         options,
         output,
         source,
-        context: canvas.getContext('2d') as OffscreenCanvasRenderingContext2D,
+        context: canvas.getContext('2d', {
+          alpha: false,
+        }) as OffscreenCanvasRenderingContext2D,
         images: new Map(),
         frameCount: 0,
       };

@@ -18,7 +18,7 @@ type WebSvg = Svg & {readonly elementRef: RefObject<SVGSVGElement>};
 async function createFontStyle(element: Element): Promise<Element> {
   const rules = await Promise.all(
     Object.values(fonts)
-      .filter(family => element.querySelector(`[font-family="${family}"]`))
+      .filter(family => element.querySelector(`[style*="${family};"]`))
       .map(async family => {
         const dataUrl =
           await FONT_LOADERS[`../../../src/assets/fonts/${family}.ttf`]();

@@ -1,8 +1,7 @@
 import type {CourtLayout, Size} from 'src/domain/court/layout';
 import {wrapText} from 'src/domain/drawing/textMetrics';
 import type {Flow} from 'src/domain/flow/types';
-import type {Note, NoteEntry} from 'src/domain/library/types';
-import {computeEntryTimes, type EntryTime} from 'src/domain/note/timing';
+import type {EntryTime} from 'src/domain/note/timing';
 import {getTextHeight, type TextBlock} from './fitText';
 import {HEADER_HEIGHT, computeDiagramLayout} from './frameLayout';
 
@@ -13,7 +12,9 @@ export const PAGE_FOOTER_HEIGHT = 60;
 export const CARD_WIDTH = PAGE_SIZE.width - 2 * PAGE_MARGIN;
 export const CARD_PADDING = 20;
 const CARD_GAP = 16;
-export const HEADING_HEIGHT = 56;
+export const TITLE_HEIGHT = 50;
+export const TIME_HEIGHT = 26;
+const HEADING_HEIGHT = TITLE_HEIGHT + TIME_HEIGHT;
 const HEADING_GAP = 10;
 const DIAGRAM_WIDTH = 320;
 const FULL_COURT_DIAGRAM_WIDTH = 440;
@@ -30,9 +31,15 @@ const MAX_LINE_COUNT = Math.floor(
     BODY_FONT.lineHeight,
 );
 
-export interface CardHeading extends EntryTime {
-  readonly entryIndex: number;
-  readonly title: string;
+export interface PlanEntry extends EntryTime {
+  readonly index: number;
+  readonly displayTitle: string;
+  readonly description: string;
+  readonly flow: Flow | null;
+}
+
+export interface CardHeading {
+  readonly entry: PlanEntry;
   /** True if the entry's description began on an earlier page. */
   readonly isContinuation: boolean;
 }
@@ -75,7 +82,7 @@ function getTextWidth(diagram: CardContent['diagram']): number {
   );
 }
 
-function buildDescriptionCards({description}: Note): CardContent[] {
+function buildDescriptionCards(description: string): CardContent[] {
   const textWidth = getTextWidth(null);
   return splitDescription(description, textWidth).map(body => ({
     heading: null,
@@ -91,37 +98,25 @@ function buildDiagram(flow: Flow): CardContent['diagram'] {
   return {flow, court: computeDiagramLayout(flow.viewRange, width)};
 }
 
-function buildEntryCards(
-  entries: readonly NoteEntry[],
-  flows: readonly Flow[],
-): CardContent[] {
-  const times = computeEntryTimes(entries);
-  return entries.flatMap((entry, entryIndex) => {
-    const flow = flows.find(({id}) => id === entry.flowId);
-    const diagram = flow ? buildDiagram(flow) : null;
-    const textWidth = getTextWidth(diagram);
-    const heading = {
-      ...times[entryIndex],
-      entryIndex,
-      title: entry.title || (flow?.title ?? ''),
-    };
-    const [firstBody = {...BODY_FONT, lines: []}, ...laterBodies] =
-      splitDescription(entry.description, textWidth);
-    return [
-      {
-        heading: {...heading, isContinuation: false},
-        diagram,
-        textWidth,
-        body: firstBody,
-      },
-      ...laterBodies.map(body => ({
-        heading: {...heading, isContinuation: true},
-        diagram: null,
-        textWidth,
-        body,
-      })),
-    ];
-  });
+function buildEntryCards(entry: PlanEntry): CardContent[] {
+  const diagram = entry.flow && buildDiagram(entry.flow);
+  const textWidth = getTextWidth(diagram);
+  const [firstBody = {...BODY_FONT, lines: []}, ...laterBodies] =
+    splitDescription(entry.description, textWidth);
+  return [
+    {
+      heading: {entry, isContinuation: false},
+      diagram,
+      textWidth,
+      body: firstBody,
+    },
+    ...laterBodies.map(body => ({
+      heading: {entry, isContinuation: true},
+      diagram: null,
+      textWidth,
+      body,
+    })),
+  ];
 }
 
 /** Returns the top of the body, measured from inside the card's padding. */
@@ -139,13 +134,16 @@ function getCardHeight(card: CardContent): number {
   );
 }
 
-/** Fills pages with the note's description and entries. An entry whose flow is not in `flows` has no diagram. */
-export function paginateNote(note: Note, flows: readonly Flow[]): PlanPage[] {
+/** Fills pages with a note's `description`, then its `entries`. */
+export function paginatePlan(
+  description: string,
+  entries: readonly PlanEntry[],
+): PlanPage[] {
   const pages: PlanCard[][] = [[]];
   let y = CONTENT_TOP;
   for (const card of [
-    ...buildDescriptionCards(note),
-    ...buildEntryCards(note.entries, flows),
+    ...buildDescriptionCards(description),
+    ...entries.flatMap(buildEntryCards),
   ]) {
     const height = getCardHeight(card);
     if (y + height > CONTENT_BOTTOM) {

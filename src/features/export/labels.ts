@@ -1,5 +1,10 @@
 import {getPiece} from 'src/domain/flow/pieces';
-import type {ActionType, FlowAction, FlowContent} from 'src/domain/flow/types';
+import type {
+  ActionType,
+  FlowAction,
+  FlowContent,
+  Piece,
+} from 'src/domain/flow/types';
 import type {Note} from 'src/domain/library/types';
 import {getTotalMinutes} from 'src/domain/note/timing';
 import type {Timeline} from 'src/domain/timeline/types';
@@ -10,7 +15,16 @@ export function getNotation({type, isBlock}: FlowAction): ActionType | 'block' {
   return type === 'run' && isBlock ? 'block' : type;
 }
 
-/** Returns a sentence such as "4 passes to 7 Ken". */
+/** Marks the shirt number, as in "#7 Ken", so that it is not read as a step number. */
+function formatPlayer(t: Translate, piece: Piece): string {
+  if (piece.number === null) {
+    return formatPieceName(t, piece);
+  }
+  const shirtNumber = t('sharing.captions.shirtNumber', {number: piece.number});
+  return piece.name ? `${shirtNumber} ${piece.name}` : shirtNumber;
+}
+
+/** Returns a sentence such as "#4 passes to #7 Ken". */
 export function formatActionCaption(
   t: Translate,
   flow: FlowContent,
@@ -18,14 +32,14 @@ export function formatActionCaption(
 ): string {
   const action = flow.actions[actionIndex];
   return t(`sharing.captions.${getNotation(action)}`, {
-    actor: formatPieceName(t, getPiece(flow, action.actorId)),
+    actor: formatPlayer(t, getPiece(flow, action.actorId)),
     target: action.targetId
-      ? formatPieceName(t, getPiece(flow, action.targetId))
+      ? formatPlayer(t, getPiece(flow, action.targetId))
       : '',
   });
 }
 
-/** Returns "Step 1 of 4 · 4 passes to 7 Ken", or the flow's summary if `actionIndex` is not playable. */
+/** Returns "Step 1 of 4 · #4 passes to #7 Ken", or the flow's summary if `actionIndex` is not playable. */
 export function formatStepCaption(
   t: Translate,
   flow: FlowContent,
@@ -46,5 +60,5 @@ export function formatStepCaption(
 /** Returns a summary such as "3 entries · 30 min". */
 export function formatNoteSummary(t: Translate, note: Note): string {
   const entryCount = t('sharing.entryCount', {count: note.entries.length});
-  return `${entryCount} · ${t('sharing.minutes', {minutes: getTotalMinutes(note)})}`;
+  return `${entryCount} · ${t('notes.minutes', {minutes: getTotalMinutes(note)})}`;
 }

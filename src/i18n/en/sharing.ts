@@ -61,9 +61,9 @@ export const sharing = {
   otherFormats: 'Other formats',
   pageCount: {one: '%{count} page', other: '%{count} pages'},
   entryCount: {one: '%{count} entry', other: '%{count} entries'},
-  minutes: '%{minutes} min',
-  /** Text that is drawn in videos and pictures. A player is "7 Ken", "7" or "GK". */
+  /** Text that is drawn in videos and pictures. A player is "#7 Ken", "#7" or "GK". */
   captions: {
+    shirtNumber: '#%{number}',
     pass: '%{actor} passes to %{target}',
     throughPass: '%{actor} plays %{target} through',
     run: '%{actor} runs',
@@ -75,8 +75,7 @@ export const sharing = {
     end: 'Final positions',
     stepNumber: 'Step %{number} of %{total}',
     pageNumber: 'Page %{number} of %{total}',
-    minuteRange: '%{start}–%{end} min',
-    continued: 'continued',
+    continued: 'Continued',
   },
   /** Ends the step sheet's file name: one short word, with no punctuation. */
   stepSheetFileSuffix: 'steps',

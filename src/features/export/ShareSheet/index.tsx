@@ -1,7 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {Sheet} from 'src/components/Sheet';
 import {CaptureHost} from 'src/features/export/capture/CaptureHost';
-import {useDrawingCapture} from 'src/features/export/capture/useDrawingCapture';
+import type {CaptureDrawing} from 'src/features/export/capture/useDrawingCapture';
 import type {ShareSubject} from 'src/features/export/types';
 import {ShareContent} from './ShareContent';
 
@@ -14,12 +14,15 @@ interface Props {
 }
 
 export function ShareSheet({subject, onClose}: Props): ReactElement {
-  const {mountRequest, captureDrawing} = useDrawingCapture();
+  const captureRef = useRef<CaptureDrawing>(null);
+  const captureDrawing: CaptureDrawing = (drawing, signal) =>
+    captureRef.current?.(drawing, signal) ??
+    Promise.reject(new Error('CaptureHost is not mounted'));
   // Held outside the sheet's content, so that reopening the sheet does not bring the names back.
   const [isNumbersOnly, setIsNumbersOnly] = useState(false);
   return (
     <>
-      <CaptureHost request={mountRequest} />
+      <CaptureHost ref={captureRef} />
       <Sheet isOpen={subject !== null} onClose={onClose}>
         {subject && (
           <ShareContent

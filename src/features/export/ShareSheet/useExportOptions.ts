@@ -1,5 +1,4 @@
 import {useAppDispatch} from 'src/data/redux/hooks';
-import {loadFlows} from 'src/data/redux/library/itemThunks';
 import {removeNames} from 'src/domain/export/removeNames';
 import type {Flow} from 'src/domain/flow/types';
 import type {Note} from 'src/domain/library/types';
@@ -21,6 +20,7 @@ import type {
   FlowSubject,
   ShareSubject,
 } from 'src/features/export/types';
+import {loadEntryFlows} from 'src/features/notes/useNoteContent';
 import type {TranslationKey} from 'src/i18n/types';
 
 export type ExportResult = ExportedMedia | SendResult;
@@ -87,8 +87,7 @@ export function useExportOptions(
   if (subject.type === 'flow') {
     return listFlowOptions({...subject, flow: prepareFlow(subject.flow)});
   }
-  const flowIds = subject.note.entries.flatMap(entry => entry.flowId ?? []);
   return listNoteOptions(subject.note, async () =>
-    (await dispatch(loadFlows(flowIds))).map(prepareFlow),
+    (await dispatch(loadEntryFlows(subject.note))).map(prepareFlow),
   );
 }

@@ -1,9 +1,19 @@
 import {Portal} from '@gorhom/portal';
-import {memo, useEffect, useRef, type ReactElement} from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import {styles} from './styles';
-import type {MountRequest} from './useDrawingCapture';
+import {
+  useDrawingCapture,
+  type CaptureDrawing,
+  type MountRequest,
+} from './useDrawingCapture';
 
 export const LAYOUT_TIMEOUT_MS = 10_000;
 
@@ -46,22 +56,25 @@ function MountedDrawing({
   );
 }
 
+interface Props {
+  /** Receives the function that captures a drawing. */
+  readonly ref: Ref<CaptureDrawing>;
+}
+
 /**
- * Mounts the drawing of `request` on screen, because Android never draws a hidden view. The portal
- * exists before the sheet's, so the sheet covers the drawing however far its content is scrolled.
+ * Mounts each drawing on screen while it is captured, because Android never draws a hidden view. The
+ * portal exists before the sheet's, so the sheet covers the drawing however far its content is scrolled.
  */
-export const CaptureHost = memo(function CaptureHostView({
-  request,
-}: {
-  readonly request: MountRequest | null;
-}): ReactElement {
+export function CaptureHost({ref}: Props): ReactElement {
+  const {mountRequest, captureDrawing} = useDrawingCapture();
+  useImperativeHandle(ref, () => captureDrawing);
   return (
     <Portal>
-      {request && (
-        <View key={request.id} aria-hidden style={styles.host}>
-          <MountedDrawing request={request} />
+      {mountRequest && (
+        <View key={mountRequest.id} aria-hidden style={styles.host}>
+          <MountedDrawing request={mountRequest} />
         </View>
       )}
     </Portal>
   );
-});
+}

@@ -23,7 +23,6 @@ export interface MountRequest {
 }
 
 interface DrawingCapture {
-  /** Pass it to CaptureHost. */
   readonly mountRequest: MountRequest | null;
   readonly captureDrawing: CaptureDrawing;
 }

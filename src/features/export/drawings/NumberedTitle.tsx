@@ -8,7 +8,7 @@ import {FittedText} from './TextLines';
 const BADGE_WIDTH = 44;
 const BADGE_HEIGHT = 36;
 const BADGE_CENTER_X = 26;
-const TITLE_X = 64;
+export const TITLE_X = 64;
 
 interface Props extends Size {
   readonly number: number;

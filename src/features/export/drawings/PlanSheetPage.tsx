@@ -5,10 +5,11 @@ import {buildSprites} from 'src/domain/drawing/sprites';
 import {
   CARD_PADDING,
   CARD_WIDTH,
-  HEADING_HEIGHT,
   PAGE_FOOTER_HEIGHT,
   PAGE_MARGIN,
   PAGE_SIZE,
+  TIME_HEIGHT,
+  TITLE_HEIGHT,
   getBodyTop,
   type CardHeading,
   type PlanCard,
@@ -19,14 +20,13 @@ import type {Flow} from 'src/domain/flow/types';
 import type {Note} from 'src/domain/library/types';
 import {simulateStart} from 'src/domain/simulation/simulateFlow';
 import {formatNoteSummary} from 'src/features/export/labels';
+import {formatEntryTime} from 'src/features/notes/entryLabels';
 import {useTranslation} from 'src/i18n';
 import {colors, radii} from 'src/theme';
 import {ExportHeader} from './ExportHeader';
-import {NumberedTitle} from './NumberedTitle';
+import {NumberedTitle, TITLE_X} from './NumberedTitle';
 import {StillDiagram} from './StillDiagram';
 import {FittedText, TextLines} from './TextLines';
-
-const TIME_COLUMN_WIDTH = 120;
 
 function EntryHeading({
   heading,
@@ -36,43 +36,31 @@ function EntryHeading({
   readonly width: number;
 }): ReactElement {
   const t = useTranslation();
-  const {entryIndex, title, startMinute, endMinute, isContinuation} = heading;
-  const timeProps = {
-    x: width,
-    width: TIME_COLUMN_WIDTH,
-    height: HEADING_HEIGHT / 2,
-    anchor: 'end',
-  } as const;
+  const {entry, isContinuation} = heading;
+  const duration = t('notes.minutes', {
+    minutes: entry.endMinute - entry.startMinute,
+  });
   return (
     <>
       <NumberedTitle
-        number={entryIndex + 1}
-        title={title}
-        width={width - TIME_COLUMN_WIDTH}
-        height={HEADING_HEIGHT}
+        number={entry.index + 1}
+        title={entry.displayTitle}
+        width={width}
+        height={TITLE_HEIGHT}
         maxFontSize={27}
       />
       <FittedText
-        {...timeProps}
-        y={2}
-        text={t('sharing.minutes', {minutes: endMinute - startMinute})}
-        maxFontSize={23}
-        color="gold"
-      />
-      <FittedText
-        {...timeProps}
-        y={HEADING_HEIGHT / 2}
         text={
           isContinuation
             ? t('sharing.captions.continued')
-            : t('sharing.captions.minuteRange', {
-                start: startMinute,
-                end: endMinute,
-              })
+            : `${duration} · ${formatEntryTime(t, entry)}`
         }
-        maxFontSize={16}
-        font="regular"
-        color="textSecondary"
+        x={TITLE_X}
+        y={TITLE_HEIGHT}
+        width={width - TITLE_X}
+        height={TIME_HEIGHT}
+        maxFontSize={20}
+        color="gold"
       />
     </>
   );

@@ -55,28 +55,54 @@ async function appendSegmentFrames(
   }
 }
 
+async function addSprites(
+  plan: VideoPlan,
+  renderer: VideoRenderer,
+  {exporter, captureDrawing}: ExportContext,
+): Promise<void> {
+  for (const image of plan.spriteImages) {
+    const pngBase64 = await captureDrawing(renderer.drawSprite(image));
+    await exporter.addImage(image.imageIndex, pngBase64);
+  }
+}
+
+/** Captures the layers of each segment while the segment before it is encoded. */
 async function appendSegments(
   plan: VideoPlan,
   renderer: VideoRenderer,
   context: ExportContext,
 ): Promise<void> {
   const {exporter, captureDrawing} = context;
-  const addImage = async (
-    imageIndex: number,
-    drawing: Drawing,
-  ): Promise<void> =>
-    exporter.addImage(imageIndex, await captureDrawing(drawing));
 
-  for (const image of plan.spriteImages) {
-    await addImage(image.imageIndex, renderer.drawSprite(image));
-  }
-  for (const segment of plan.segments) {
-    const {background, foreground} = segment;
-    await addImage(background.imageIndex, renderer.drawBackground(segment));
-    await addImage(foreground.imageIndex, renderer.drawForeground(segment));
+  async function encodeSegment(
+    segment: VideoSegment,
+    backgroundPng: string,
+    foregroundPng: string,
+  ): Promise<void> {
+    await exporter.addImage(segment.background.imageIndex, backgroundPng);
+    await exporter.addImage(segment.foreground.imageIndex, foregroundPng);
     await appendSegmentFrames(plan, segment, context);
-    await exporter.releaseImage(background.imageIndex);
-    await exporter.releaseImage(foreground.imageIndex);
+    await exporter.releaseImage(segment.background.imageIndex);
+    await exporter.releaseImage(segment.foreground.imageIndex);
+  }
+
+  let encoding: Promise<void> = Promise.resolve();
+  try {
+    for (const segment of plan.segments) {
+      const backgroundPng = await captureDrawing(
+        renderer.drawBackground(segment),
+      );
+      const foregroundPng = await captureDrawing(
+        renderer.drawForeground(segment),
+      );
+      await encoding;
+      encoding = encodeSegment(segment, backgroundPng, foregroundPng);
+      // Marks a rejection as handled until the next `await encoding` rethrows it.
+      encoding.catch(() => undefined);
+    }
+  } finally {
+    // Also after a failed capture, so that no exporter call is pending when the video is cancelled.
+    await encoding;
   }
 }
 
@@ -99,6 +125,7 @@ export function encodeVideo(
         height,
         frameRate: FRAME_RATE,
       });
+      await addSprites(plan, renderer, context);
       await appendSegments(plan, renderer, context);
       await exporter.finishVideo();
     } catch (error) {

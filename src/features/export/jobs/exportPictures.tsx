@@ -1,7 +1,7 @@
 import {buildSprites} from 'src/domain/drawing/sprites';
 import {createFileName, formatPageSuffix} from 'src/domain/export/fileName';
 import {computeFrameLayout} from 'src/domain/export/frameLayout';
-import {PAGE_SIZE, paginateNote} from 'src/domain/export/planSheetLayout';
+import {PAGE_SIZE, paginatePlan} from 'src/domain/export/planSheetLayout';
 import {computeStepSheetLayout} from 'src/domain/export/stepSheetLayout';
 import {buildMomentStill, buildOverviewStill} from 'src/domain/export/stills';
 import type {Flow} from 'src/domain/flow/types';
@@ -17,6 +17,7 @@ import type {
   FlowSubject,
   MediaFormat,
 } from 'src/features/export/types';
+import {resolveEntries} from 'src/features/notes/resolveEntries';
 import {formatFlowSummary} from 'src/i18n/flowLabels';
 import type {ExportContext} from './ExportContext';
 
@@ -109,7 +110,10 @@ export function exportPlanSheet(
   flows: readonly Flow[],
   context: ExportContext,
 ): Promise<ExportedMedia> {
-  const planPages = paginateNote(note, flows);
+  const planPages = paginatePlan(
+    note.description,
+    resolveEntries(context.t, {note, flows}),
+  );
   const pageCount = planPages.length;
   const pages = planPages.map((page, pageIndex) => ({
     fileName: createFileName(
