@@ -14,8 +14,9 @@ interface Encoding {
 }
 
 export function decodeBase64(base64: string): Blob {
+  const binary = atob(base64);
   return new Blob([
-    Uint8Array.from(atob(base64), character => character.charCodeAt(0)),
+    new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index)),
   ]);
 }
 

@@ -15,7 +15,7 @@ const NON_XML_CHARACTERS = /[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu;
 type WebSvg = Svg & {readonly elementRef: RefObject<SVGSVGElement>};
 
 /** An SVG image cannot use the page's fonts, so it must contain those that it draws with. */
-async function createFontStyle(element: Element): Promise<Element> {
+async function formatFontStyle(element: Element): Promise<string> {
   const rules = await Promise.all(
     Object.values(fonts)
       .filter(family => element.querySelector(`[style*="${family};"]`))
@@ -25,16 +25,15 @@ async function createFontStyle(element: Element): Promise<Element> {
         return `@font-face {font-family: ${family}; src: url(${dataUrl});}`;
       }),
   );
-  const style = document.createElementNS(element.namespaceURI, 'style');
-  style.textContent = rules.join('');
-  return style;
+  return `<style>${rules.join('')}</style>`;
 }
 
-async function serializeSvg(svg: WebSvg): Promise<Blob> {
-  const element = svg.elementRef.current.cloneNode(true) as Element;
-  element.prepend(await createFontStyle(element));
-  const markup = new XMLSerializer().serializeToString(element);
-  return new Blob([markup.replace(NON_XML_CHARACTERS, ' ')], {
+async function serializeSvg(element: Element): Promise<Blob> {
+  const markup = new XMLSerializer()
+    .serializeToString(element)
+    .replace(NON_XML_CHARACTERS, ' ');
+  const fontStyle = await formatFontStyle(element);
+  return new Blob([markup.replace(/<\/svg>$/, ''), fontStyle, '</svg>'], {
     type: 'image/svg+xml',
   });
 }
@@ -45,7 +44,9 @@ export function createPreviewRasterizer(): SvgRasterizer {
     getLayoutSize: pixelSize => pixelSize,
     async capturePng(svg, {width, height}) {
       const image = new Image();
-      image.src = URL.createObjectURL(await serializeSvg(svg as WebSvg));
+      image.src = URL.createObjectURL(
+        await serializeSvg((svg as WebSvg).elementRef.current),
+      );
       try {
         await image.decode();
         const canvas = Object.assign(document.createElement('canvas'), {

@@ -9,10 +9,10 @@ export const HEADER_HEIGHT = 112;
 
 /** Each size fits its view range. With the header, each side is a multiple of 16, as encoders require. */
 const COURT_SIZES: Record<ViewRange, Size> = {
-  full: {width: 1280, height: 656},
-  half: {width: 800, height: 912},
-  goal: {width: 960, height: 624},
-  center: {width: 896, height: 784},
+  full: {width: 1184, height: 608},
+  half: {width: 720, height: 816},
+  goal: {width: 928, height: 608},
+  center: {width: 816, height: 720},
 };
 
 /** A video frame or an image: the header, and the court below it. */
