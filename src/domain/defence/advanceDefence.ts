@@ -1,13 +1,14 @@
 import type {Point} from 'src/domain/geometry/point';
 import {assignMarks} from './assignMarks';
-import {sampleMotion} from './avoidance';
+import {createScriptedObstacle, createStaticObstacle} from './avoidance';
 import {createHolds, isHeld, lockBlockerMarks, type Block} from './blocks';
 import {computeTargets} from './computeTargets';
 import {BASE_SPEED_MPS, TICK_MS} from './constants';
 import {estimatePositions} from './estimatePositions';
-import {ZERO_VELOCITY, moveDefenders} from './moveDefenders';
+import {moveDefenders} from './moveDefenders';
 import {positionGoalkeeper} from './positionGoalkeeper';
-import type {DefenceContext, Defender, Hold, Motion} from './types';
+import type {DefenceContext, Defender, Hold, Obstacle} from './types';
+import {ZERO_VECTOR} from './vectors';
 
 /** The accumulator of simulateDefence, mutated by each tick. */
 export interface DefenceState {
@@ -18,19 +19,19 @@ export interface DefenceState {
   goalkeeperPosition: Point;
 }
 
-/** Later players take precedence in avoidance, so those who cannot yield come last. */
-function listPlayers(
+/** Later obstacles take precedence in avoidance, so those that cannot yield come last. */
+function listObstacles(
   {context, defenders, goalkeeperPosition}: DefenceState,
   tMs: number,
-): Motion[] {
-  const players: Motion[] = [...defenders];
+): Obstacle[] {
+  const obstacles: Obstacle[] = [...defenders];
   if (context.goalkeeperId !== null) {
-    players.push({position: goalkeeperPosition, velocity: ZERO_VELOCITY});
+    obstacles.push(createStaticObstacle(goalkeeperPosition));
   }
   for (const player of [...context.scriptedDefenders, ...context.attackers]) {
-    players.push(sampleMotion(player, tMs));
+    obstacles.push(createScriptedObstacle(player, tMs));
   }
-  return players;
+  return obstacles;
 }
 
 /** Simulates the tick that ends at `tMs`. */
@@ -41,7 +42,7 @@ export function advanceDefence(state: DefenceState, tMs: number): void {
   if (tMs - TICK_MS < context.releaseMs) {
     return;
   }
-  if (tMs <= context.shotMs) {
+  if (tMs < context.shotMs) {
     const attack = estimatePositions(context, tMs - context.reactionMs);
     lockBlockerMarks(defenders, blocks, tMs);
     assignMarks(defenders, attack, tMs);
@@ -50,14 +51,15 @@ export function advanceDefence(state: DefenceState, tMs: number): void {
   const movingDefenders: Defender[] = [];
   for (const defender of defenders) {
     if (isHeld(defender, holds, tMs)) {
-      defender.velocity = ZERO_VELOCITY;
+      defender.velocity = ZERO_VECTOR;
+      defender.isAtRest = false;
     } else {
       movingDefenders.push(defender);
     }
   }
   moveDefenders(
     movingDefenders,
-    listPlayers(state, tMs - TICK_MS),
+    listObstacles(state, tMs - TICK_MS),
     context.settings.speed * BASE_SPEED_MPS,
   );
 }

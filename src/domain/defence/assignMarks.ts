@@ -1,45 +1,46 @@
+import {COURT_LENGTH_M} from 'src/domain/court/court';
 import {findMinimum, getDistance} from 'src/domain/geometry/point';
 import {handOverMarks} from './handOverMarks';
 import {
   getMark,
-  getMarkingDistance,
+  getMarkingCost,
   hasRecentlyMarked,
+  isGuarded,
   isMarkLocked,
+  listFreeAttackers,
   setMark,
 } from './marks';
 import type {AttackEstimate, AttackerEstimate, Defender} from './types';
+import {getGoalDistance} from './vectors';
 
 const BALL_DISTANCE_WEIGHT = 0.5;
-const MARKING_DISTANCE_WEIGHT = 0.5;
+const MARKING_COST_WEIGHT = 0.5;
 const MARK_GOAL_DISTANCE_WEIGHT = 0.5;
 const MIN_SWITCH_GAIN_M = 3;
+const GUARDED_PRIORITY_OFFSET_M = 20;
 
 /** The result is in metres, and a lower value is more dangerous. */
 function getPriority(
   attacker: AttackerEstimate,
   attack: AttackEstimate,
 ): number {
-  return attacker === attack.holder
-    ? -Infinity
-    : attacker.goalDistance +
-        BALL_DISTANCE_WEIGHT *
-          getDistance(attacker.position, attack.ballPosition);
+  if (attacker === attack.holder) {
+    return -Infinity;
+  }
+  return (
+    attacker.anticipatedGoalDistance +
+    BALL_DISTANCE_WEIGHT * getDistance(attacker.position, attack.ballPosition) +
+    (isGuarded(attacker, attack) ? GUARDED_PRIORITY_OFFSET_M : 0)
+  );
 }
 
-/** Returns the attackers that lack a marker, most dangerous first. */
-function listFreeAttackers(
+function listFreeAttackersByPriority(
   defenders: readonly Defender[],
   attack: AttackEstimate,
 ): AttackerEstimate[] {
-  const markIndexes = defenders.map(({markIndex}) => markIndex);
-  return attack.attackers
-    .filter(
-      ({index, needsMarker}) => needsMarker && !markIndexes.includes(index),
-    )
-    .sort(
-      (first, second) =>
-        getPriority(first, attack) - getPriority(second, attack),
-    );
+  return listFreeAttackers(defenders, attack).sort(
+    (first, second) => getPriority(first, attack) - getPriority(second, attack),
+  );
 }
 
 function findSpareDefender(
@@ -48,11 +49,11 @@ function findSpareDefender(
 ): Defender | undefined {
   return findMinimum(
     defenders.filter(({markIndex}) => markIndex === null),
-    defender => getMarkingDistance(defender, attacker),
+    defender => getMarkingCost(defender, attacker),
   );
 }
 
-/** Prefers a defender that is near the holder and whose own mark is far from the goal. */
+/** Prefers a defender that is near the holder and has no mark, or a mark far from the goal. */
 function findDefenderForHolder(
   defenders: readonly Defender[],
   holder: AttackerEstimate,
@@ -65,36 +66,30 @@ function findDefenderForHolder(
   return findMinimum(
     candidates.length > 0 ? candidates : defenders,
     defender =>
-      getMarkingDistance(defender, holder) -
+      getMarkingCost(defender, holder) -
       MARK_GOAL_DISTANCE_WEIGHT *
-        (getMark(defender, attack)?.goalDistance ?? 0),
+        (getMark(defender, attack)?.goalDistance ?? COURT_LENGTH_M),
   );
 }
 
-function getMarkingCost(
-  defender: Defender,
-  attacker: AttackerEstimate,
-  attack: AttackEstimate,
-): number {
-  return (
-    getPriority(attacker, attack) +
-    MARKING_DISTANCE_WEIGHT * getMarkingDistance(defender, attacker)
-  );
-}
-
-function getSwitchGain(
+/** Returns how much priority plus weighted cost changes if `defender` leaves its mark for `attacker`. */
+function getSwitchCost(
   defender: Defender,
   attacker: AttackerEstimate,
   attack: AttackEstimate,
 ): number {
   const mark = getMark(defender, attack);
-  return mark
-    ? getMarkingCost(defender, mark, attack) -
-        getMarkingCost(defender, attacker, attack)
-    : 0;
+  if (!mark) {
+    return -Infinity;
+  }
+  return (
+    getPriority(attacker, attack) -
+    getPriority(mark, attack) +
+    MARKING_COST_WEIGHT *
+      (getMarkingCost(defender, attacker) - getMarkingCost(defender, mark))
+  );
 }
 
-/** Finds the defender that gains most by leaving its mark for `attacker`, if any gains enough. */
 function findDefenderToSwitch(
   defenders: readonly Defender[],
   attacker: AttackerEstimate,
@@ -104,11 +99,12 @@ function findDefenderToSwitch(
   const candidates = defenders.filter(
     defender =>
       !isMarkLocked(defender, tMs) &&
-      getSwitchGain(defender, attacker, attack) > MIN_SWITCH_GAIN_M,
+      getGoalDistance(defender.position) < attacker.goalDistance,
   );
   return findMinimum(
     candidates,
-    defender => -getSwitchGain(defender, attacker, attack),
+    defender => getSwitchCost(defender, attacker, attack),
+    -MIN_SWITCH_GAIN_M,
   );
 }
 
@@ -116,12 +112,11 @@ function findDefenderToSwitch(
 export function assignSpareDefenders(
   defenders: readonly Defender[],
   attack: AttackEstimate,
-  tMs: number,
 ): void {
-  for (const attacker of listFreeAttackers(defenders, attack)) {
+  for (const attacker of listFreeAttackersByPriority(defenders, attack)) {
     const marker = findSpareDefender(defenders, attacker);
     if (marker) {
-      setMark(marker, attacker, tMs);
+      marker.markIndex = attacker.index;
     }
   }
 }
@@ -136,12 +131,12 @@ export function assignMarks(
       setMark(defender, null, tMs);
     }
   }
-  for (const attacker of listFreeAttackers(defenders, attack)) {
+  for (const attacker of listFreeAttackersByPriority(defenders, attack)) {
     const marker =
-      findSpareDefender(defenders, attacker) ??
-      (attacker === attack.holder
+      attacker === attack.holder
         ? findDefenderForHolder(defenders, attacker, attack, tMs)
-        : findDefenderToSwitch(defenders, attacker, attack, tMs));
+        : (findSpareDefender(defenders, attacker) ??
+          findDefenderToSwitch(defenders, attacker, attack, tMs));
     if (marker) {
       setMark(marker, attacker, tMs);
     }

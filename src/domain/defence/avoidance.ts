@@ -1,69 +1,90 @@
-import {getDistance, type Point} from 'src/domain/geometry/point';
+import {clampNumber, getDistance, type Point} from 'src/domain/geometry/point';
 import {sampleTrack} from 'src/domain/timeline/track';
-import type {Defender, Motion, ScriptedPlayer} from './types';
+import type {Defender, Obstacle, ScriptedPlayer} from './types';
+import {ZERO_VECTOR, addScaled, getDotProduct, getVelocity} from './vectors';
 
 const CLEARANCE_M = 1.8;
+/** A defender far from its target accepts less clearance, so that it can pass between two players. */
+const PASSING_CLEARANCE_M = 1.45;
+const PASSING_TARGET_DISTANCE_M = 1.5;
+const PASSING_RAMP_M = 1;
 const BRAKING_TIME_S = 0.25;
+const OBSTACLE_RANGE_M = 4.5;
+/** Automatic defenders avoid each other, so each allows for only this share of the other's velocity. */
+const MUTUAL_AVOIDANCE_RATIO = 0.5;
+const SPEED_TOLERANCE_MPS = 0.01;
 /** Coincident players have no direction between them, so they separate along this one. */
-const COINCIDENT_DIRECTION: Point = {x: -0.6, y: -0.8};
+const COINCIDENT_DIRECTION: Point = {x: 0.6, y: 0.8};
 
-/** The highest speed at which a defender may move toward another player. */
-interface SpeedLimit {
-  /** The unit vector toward the player. */
+/** The highest speed at which a defender may move toward an obstacle. */
+export interface SpeedLimit {
+  /** The unit vector toward the obstacle. */
   readonly direction: Point;
   /** Negative if the defender must move away. */
   readonly maxSpeedMps: number;
-  readonly isTargetBeyond: boolean;
+  readonly needsDetour: boolean;
 }
 
 /**
  * A scripted player cannot avoid a defender, so its velocity is averaged over the next
  * BRAKING_TIME_S, which gives the defender time to yield.
  */
-export function sampleMotion({track}: ScriptedPlayer, tMs: number): Motion {
+export function createScriptedObstacle(
+  {track}: ScriptedPlayer,
+  tMs: number,
+): Obstacle {
   const position = sampleTrack(track, tMs);
   const next = sampleTrack(track, tMs + BRAKING_TIME_S * 1000);
   return {
     position,
-    velocity: {
-      x: (next.x - position.x) / BRAKING_TIME_S,
-      y: (next.y - position.y) / BRAKING_TIME_S,
-    },
+    velocity: getVelocity(position, next, BRAKING_TIME_S),
+    canYield: false,
   };
 }
 
-function getDotProduct(first: Point, second: Point): number {
-  return first.x * second.x + first.y * second.y;
+export function createStaticObstacle(position: Point): Obstacle {
+  return {position, velocity: ZERO_VECTOR, canYield: false};
 }
 
-/** Returns the limits that a defender with a top speed of `topSpeedMps` could exceed. */
+function getClearance({position, target}: Defender): number {
+  const passingRatio = clampNumber(
+    (getDistance(position, target) - PASSING_TARGET_DISTANCE_M) /
+      PASSING_RAMP_M,
+    0,
+    1,
+  );
+  return CLEARANCE_M + (PASSING_CLEARANCE_M - CLEARANCE_M) * passingRatio;
+}
+
 export function listSpeedLimits(
   defender: Defender,
-  players: readonly Motion[],
+  obstacles: readonly Obstacle[],
   topSpeedMps: number,
 ): SpeedLimit[] {
-  const {position, target} = defender;
-  const targetOffset = {x: target.x - position.x, y: target.y - position.y};
+  const {x, y} = defender.position;
+  const targetOffset = {x: defender.target.x - x, y: defender.target.y - y};
+  const clearance = getClearance(defender);
   const limits: SpeedLimit[] = [];
-  for (const player of players) {
-    const distance = getDistance(position, player.position);
-    if (player === defender || distance > 4.5) {
+  for (const obstacle of obstacles) {
+    const offsetX = obstacle.position.x - x;
+    const offsetY = obstacle.position.y - y;
+    const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+    if (distance > OBSTACLE_RANGE_M || obstacle === defender) {
       continue;
     }
     const direction =
       distance === 0
         ? COINCIDENT_DIRECTION
-        : {
-            x: (player.position.x - position.x) / distance,
-            y: (player.position.y - position.y) / distance,
-          };
-    const maxSpeedMps =
-      (distance - CLEARANCE_M) / BRAKING_TIME_S +
-      getDotProduct(player.velocity, direction);
-    if (maxSpeedMps < topSpeedMps) {
-      const isTargetBeyond = getDotProduct(targetOffset, direction) > distance;
-      limits.push({direction, maxSpeedMps, isTargetBeyond});
-    }
+        : {x: offsetX / distance, y: offsetY / distance};
+    const approachSpeedMps =
+      -getDotProduct(obstacle.velocity, direction) *
+      (obstacle.canYield ? MUTUAL_AVOIDANCE_RATIO : 1);
+    const isTargetBeyond = getDotProduct(targetOffset, direction) > distance;
+    limits.push({
+      direction,
+      maxSpeedMps: (distance - clearance) / BRAKING_TIME_S - approachSpeedMps,
+      needsDetour: isTargetBeyond || approachSpeedMps > topSpeedMps,
+    });
   }
   return limits;
 }
@@ -75,40 +96,26 @@ function getExcessSpeed(
   return getDotProduct(velocity, direction) - maxSpeedMps;
 }
 
-/** Turns the excess closing speed sideways for each player that stands before the target. */
-export function steerAround(
-  velocity: Point,
-  limits: readonly SpeedLimit[],
-): Point {
-  let result = velocity;
-  for (const limit of limits) {
-    const excessSpeed = getExcessSpeed(result, limit);
-    if (limit.isTargetBeyond && excessSpeed > 0) {
-      const {x, y} = limit.direction;
-      const turnSign = result.y * x - result.x * y >= 0 ? 1 : -1;
-      result = {
-        x: result.x - excessSpeed * (x + turnSign * y),
-        y: result.y - excessSpeed * (y - turnSign * x),
-      };
-    }
+/** Turns the excess closing speed sideways if the obstacle is before the target or too fast to retreat from. */
+export function steerAround(velocity: Point, limit: SpeedLimit): Point {
+  const excessSpeed = limit.needsDetour ? getExcessSpeed(velocity, limit) : 0;
+  if (excessSpeed <= 0) {
+    return velocity;
   }
-  return result;
+  const {direction} = limit;
+  const tangent = {x: -direction.y, y: direction.x};
+  const turnSign = getDotProduct(velocity, tangent) >= 0 ? 1 : -1;
+  return addScaled(
+    addScaled(velocity, direction, -excessSpeed),
+    tangent,
+    turnSign * excessSpeed,
+  );
 }
 
-/** Removes the excess closing speeds. Returns `velocity` itself if there are none. */
-export function applySpeedLimits(
-  velocity: Point,
-  limits: readonly SpeedLimit[],
-): Point {
-  let result = velocity;
-  for (const limit of limits) {
-    const excessSpeed = getExcessSpeed(result, limit);
-    if (excessSpeed > 0.001) {
-      result = {
-        x: result.x - excessSpeed * limit.direction.x,
-        y: result.y - excessSpeed * limit.direction.y,
-      };
-    }
-  }
-  return result;
+/** Removes the excess closing speed. Returns `velocity` itself if there is none. */
+export function applySpeedLimit(velocity: Point, limit: SpeedLimit): Point {
+  const excessSpeed = getExcessSpeed(velocity, limit);
+  return excessSpeed > SPEED_TOLERANCE_MPS
+    ? addScaled(velocity, limit.direction, -excessSpeed)
+    : velocity;
 }

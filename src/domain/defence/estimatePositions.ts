@@ -3,7 +3,7 @@ import {
   COURT_LENGTH_M,
   clampToCourt,
 } from 'src/domain/court/court';
-import {getDistance, offsetToward} from 'src/domain/geometry/point';
+import {offsetToward} from 'src/domain/geometry/point';
 import {findFloorIndex} from 'src/domain/geometry/series';
 import {sampleTrack} from 'src/domain/timeline/track';
 import {TICK_MS, TICK_S} from './constants';
@@ -13,10 +13,11 @@ import type {
   DefenceContext,
   ScriptedPlayer,
 } from './types';
+import {addScaled, getGoalDistance, getVelocity} from './vectors';
 
 const EXTRAPOLATION_S = 0.4;
-/** A run across the court is anticipated further, so that crossing runners are handed over early. */
-const LATERAL_LOOKAHEAD_S = 1.8;
+/** Marks anticipate a run without the ball further, so that they change before the runner is past. */
+const RUN_LOOKAHEAD_S = 1.8;
 const MARKING_POINT_OFFSET_M = 3;
 
 function findHolderId(
@@ -31,34 +32,40 @@ function findHolderId(
 }
 
 function estimateAttacker(
-  {id, isGoalkeeper, track}: ScriptedPlayer,
+  {isGoalkeeper, track}: ScriptedPlayer,
   index: number,
-  holderId: string | null,
+  isHolder: boolean,
   perceivedMs: number,
 ): AttackerEstimate {
   const current = sampleTrack(track, perceivedMs);
-  const previous = sampleTrack(track, perceivedMs - TICK_MS);
-  const velocityX = (current.x - previous.x) / TICK_S;
-  const velocityY = (current.y - previous.y) / TICK_S;
-  const position = clampToCourt({
-    x: current.x + velocityX * EXTRAPOLATION_S,
-    y: current.y + velocityY * EXTRAPOLATION_S,
-  });
-  const anticipatedPosition = clampToCourt({
-    x: position.x + velocityX * LATERAL_LOOKAHEAD_S,
-    y: position.y,
-  });
+  const velocity = getVelocity(
+    sampleTrack(track, perceivedMs - TICK_MS),
+    current,
+    TICK_S,
+  );
+  const position = clampToCourt(addScaled(current, velocity, EXTRAPOLATION_S));
+  const anticipatedPosition =
+    isHolder || velocity.x === 0
+      ? position
+      : clampToCourt({
+          x: position.x + velocity.x * RUN_LOOKAHEAD_S,
+          y: position.y,
+        });
+  const currentGoalDistance = getGoalDistance(current);
+  const goalDistance = Math.min(currentGoalDistance, getGoalDistance(position));
+  const goalwardSpeedMps =
+    (currentGoalDistance - goalDistance) / EXTRAPOLATION_S;
   return {
     index,
     position,
-    goalDistance: getDistance(position, ATTACKED_GOAL_CENTER),
+    goalDistance,
+    anticipatedGoalDistance: goalDistance - goalwardSpeedMps * RUN_LOOKAHEAD_S,
     markingPoint: offsetToward(
       anticipatedPosition,
       ATTACKED_GOAL_CENTER,
       MARKING_POINT_OFFSET_M,
     ),
-    needsMarker:
-      !isGoalkeeper || id === holderId || position.y < COURT_LENGTH_M / 2,
+    needsMarker: !isGoalkeeper || isHolder || position.y < COURT_LENGTH_M / 2,
   };
 }
 
@@ -68,15 +75,20 @@ export function estimatePositions(
   perceivedMs: number,
 ): AttackEstimate {
   const holderId = findHolderId(context, perceivedMs);
-  const attackers = context.attackers.map((attacker, index) =>
-    estimateAttacker(attacker, index, holderId, perceivedMs),
-  );
   const holderIndex = context.attackers.findIndex(({id}) => id === holderId);
+  const attackers = context.attackers.map((attacker, index) =>
+    estimateAttacker(attacker, index, index === holderIndex, perceivedMs),
+  );
   const holder = holderIndex < 0 ? null : attackers[holderIndex];
   return {
     attackers,
     holder,
     ballPosition:
       holder?.position ?? sampleTrack(context.ballTrack, perceivedMs),
+    scriptedDefenderPositions: context.scriptedDefenders
+      .filter(({isGoalkeeper}) => !isGoalkeeper)
+      .map(({track}) =>
+        sampleTrack(track, perceivedMs + EXTRAPOLATION_S * 1000),
+      ),
   };
 }

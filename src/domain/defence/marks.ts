@@ -1,6 +1,11 @@
 import {getDistance} from 'src/domain/geometry/point';
 import {MARK_COOLDOWN_MS} from './constants';
 import type {AttackEstimate, AttackerEstimate, Defender} from './types';
+import {getGoalDistance} from './vectors';
+
+const GOAL_SIDE_MARGIN_M = 1;
+const RECOVERY_WEIGHT = 2;
+const GUARDED_RANGE_M = 4;
 
 export function getMark(
   {markIndex}: Defender,
@@ -34,9 +39,55 @@ export function hasRecentlyMarked(
   return tMs - endMs <= MARK_COOLDOWN_MS;
 }
 
+export function listFreeAttackers(
+  defenders: readonly Defender[],
+  attack: AttackEstimate,
+): AttackerEstimate[] {
+  const markIndexes = defenders.map(({markIndex}) => markIndex);
+  return attack.attackers.filter(
+    ({index, needsMarker}) => needsMarker && !markIndexes.includes(index),
+  );
+}
+
+/** True if a pinned or recorded defender, which holds no mark, is close and goal-side. */
+export function isGuarded(
+  attacker: AttackerEstimate,
+  attack: AttackEstimate,
+): boolean {
+  return attack.scriptedDefenderPositions.some(
+    position =>
+      getDistance(position, attacker.position) <= GUARDED_RANGE_M &&
+      getGoalDistance(position) < attacker.goalDistance,
+  );
+}
+
+/** Returns how far `defender` must move toward the goal to be goal-side of `attacker`. */
+export function getRecoveryDistance(
+  defender: Defender,
+  attacker: AttackerEstimate,
+): number {
+  return Math.max(
+    0,
+    getGoalDistance(defender.position) +
+      GOAL_SIDE_MARGIN_M -
+      attacker.goalDistance,
+  );
+}
+
 export function getMarkingDistance(
   defender: Defender,
   attacker: AttackerEstimate,
 ): number {
   return getDistance(defender.position, attacker.markingPoint);
+}
+
+/** Returns the marking distance plus a penalty for not being goal-side. */
+export function getMarkingCost(
+  defender: Defender,
+  attacker: AttackerEstimate,
+): number {
+  return (
+    getMarkingDistance(defender, attacker) +
+    RECOVERY_WEIGHT * getRecoveryDistance(defender, attacker)
+  );
 }

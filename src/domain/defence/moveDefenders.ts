@@ -1,86 +1,86 @@
 import {clampToCourt} from 'src/domain/court/court';
-import {getDistance, offsetToward, type Point} from 'src/domain/geometry/point';
-import {applySpeedLimits, listSpeedLimits, steerAround} from './avoidance';
+import {getDistance, type Point} from 'src/domain/geometry/point';
+import {applySpeedLimit, listSpeedLimits, steerAround} from './avoidance';
 import {TICK_S} from './constants';
-import type {Defender, Motion} from './types';
+import type {Defender, Obstacle} from './types';
+import {
+  ZERO_VECTOR,
+  addScaled,
+  getDotProduct,
+  getVelocity,
+  limitDistance,
+} from './vectors';
 
 const ARRIVAL_TIME_S = 0.2;
 const ACCELERATION_MPS2 = 20;
-const REST_SPEED_MPS = 0.05;
+const REST_SPEED_MPS = 0.15;
 const MAX_AVOIDANCE_PASS_COUNT = 4;
-export const ZERO_VELOCITY: Point = {x: 0, y: 0};
-
-function limitChange(from: Point, to: Point, maxChange: number): Point {
-  return getDistance(from, to) > maxChange
-    ? offsetToward(from, to, maxChange)
-    : to;
-}
 
 /** Caps the speed, then the acceleration. */
 function limitVelocity(
   defender: Defender,
   velocity: Point,
-  maxSpeedMps: number,
+  topSpeedMps: number,
 ): Point {
-  return limitChange(
+  return limitDistance(
     defender.velocity,
-    limitChange(ZERO_VELOCITY, velocity, maxSpeedMps),
+    limitDistance(ZERO_VECTOR, velocity, topSpeedMps),
     ACCELERATION_MPS2 * TICK_S,
   );
 }
 
 function computeVelocity(
   defender: Defender,
-  players: readonly Motion[],
-  maxSpeedMps: number,
+  obstacles: readonly Obstacle[],
+  topSpeedMps: number,
 ): Point {
-  const {position, target} = defender;
-  const directVelocity = limitChange(
-    ZERO_VELOCITY,
-    {
-      x: (target.x - position.x) / ARRIVAL_TIME_S,
-      y: (target.y - position.y) / ARRIVAL_TIME_S,
-    },
-    maxSpeedMps,
+  const limits = listSpeedLimits(defender, obstacles, topSpeedMps);
+  const directVelocity = limitDistance(
+    ZERO_VECTOR,
+    getVelocity(defender.position, defender.target, ARRIVAL_TIME_S),
+    topSpeedMps,
   );
-  const limits = listSpeedLimits(defender, players, maxSpeedMps);
   let velocity = limitVelocity(
     defender,
-    steerAround(directVelocity, limits),
-    maxSpeedMps,
+    limits.reduce(steerAround, directVelocity),
+    topSpeedMps,
   );
   // Capping can violate a closing speed limit again, so the two are applied alternately.
   for (let passIndex = 0; passIndex < MAX_AVOIDANCE_PASS_COUNT; passIndex++) {
-    const safeVelocity = applySpeedLimits(velocity, limits);
+    const safeVelocity = limits.reduce(applySpeedLimit, velocity);
     if (safeVelocity === velocity) {
       break;
     }
-    velocity = limitVelocity(defender, safeVelocity, maxSpeedMps);
+    velocity = limitVelocity(defender, safeVelocity, topSpeedMps);
   }
-  return velocity;
+  // A defender stops for one tick before it turns back, which prevents jitter between two limits.
+  return getDotProduct(velocity, defender.velocity) < 0
+    ? ZERO_VECTOR
+    : velocity;
 }
 
-/** Advances `defenders` by one tick. They keep clear of `players`, which may include themselves. */
+function isNegligible(velocity: Point): boolean {
+  return getDistance(ZERO_VECTOR, velocity) < REST_SPEED_MPS;
+}
+
+/** Advances `defenders` by one tick. They keep clear of `obstacles`, which may include themselves. */
 export function moveDefenders(
   defenders: readonly Defender[],
-  players: readonly Motion[],
-  maxSpeedMps: number,
+  obstacles: readonly Obstacle[],
+  topSpeedMps: number,
 ): void {
   for (const defender of defenders) {
-    const {x, y} = defender.position;
-    const velocity = computeVelocity(defender, players, maxSpeedMps);
-    const position = clampToCourt({
-      x: x + velocity.x * TICK_S,
-      y: y + velocity.y * TICK_S,
-    });
+    const position = clampToCourt(
+      addScaled(
+        defender.position,
+        computeVelocity(defender, obstacles, topSpeedMps),
+        TICK_S,
+      ),
+    );
+    const velocity = getVelocity(defender.position, position, TICK_S);
+    defender.isAtRest =
+      isNegligible(velocity) && isNegligible(defender.velocity);
     defender.position = position;
-    defender.velocity = {
-      x: (position.x - x) / TICK_S,
-      y: (position.y - y) / TICK_S,
-    };
+    defender.velocity = velocity;
   }
-}
-
-export function isAtRest({velocity}: Defender): boolean {
-  return getDistance(ZERO_VELOCITY, velocity) < REST_SPEED_MPS;
 }

@@ -1,5 +1,5 @@
 import {toPosition} from 'src/domain/court/court';
-import type {Piece, SetPlay} from 'src/domain/flow/types';
+import type {FlowContent, Piece} from 'src/domain/flow/types';
 import {findMinimum, getDistance, type Point} from 'src/domain/geometry/point';
 import {
   DEFAULT_SET_PIECE_SHAPE,
@@ -8,24 +8,29 @@ import {
 } from 'src/domain/presets/setPlays';
 import {sampleTrack} from 'src/domain/timeline/track';
 import {assignSpareDefenders} from './assignMarks';
+import {createStaticObstacle} from './avoidance';
 import {computeTargets} from './computeTargets';
 import {BASE_SPEED_MPS, MARK_COOLDOWN_MS, TICK_MS} from './constants';
 import {estimatePositions} from './estimatePositions';
 import {handOverMarks} from './handOverMarks';
 import {getMark} from './marks';
-import {ZERO_VELOCITY, isAtRest, moveDefenders} from './moveDefenders';
+import {moveDefenders} from './moveDefenders';
 import {positionGoalkeeper} from './positionGoalkeeper';
-import type {AttackEstimate, DefenceContext, Defender, Motion} from './types';
+import type {AttackEstimate, DefenceContext, Defender, Obstacle} from './types';
+import {ZERO_VECTOR} from './vectors';
 
-const SETTLE_TICK_COUNT = 40;
-const SETTLE_START_MS = -SETTLE_TICK_COUNT * TICK_MS;
+const MAX_SETTLE_TICK_COUNT = 40;
+const SETTLE_START_MS = -MAX_SETTLE_TICK_COUNT * TICK_MS;
+/** Wider than in play, or a holder that dribbles at once would overlap its marker before that reacts. */
+const START_PRESSURE_DISTANCE_M = 2.4;
 
-function createDefender(piece: Piece): Defender {
-  const position = toPosition(piece);
+export function createDefender(id: string, position: Point): Defender {
   return {
-    id: piece.id,
+    id,
     position,
-    velocity: ZERO_VELOCITY,
+    velocity: ZERO_VECTOR,
+    canYield: true,
+    isAtRest: true,
     target: position,
     markIndex: null,
     markLockedUntilMs: -Infinity,
@@ -53,40 +58,62 @@ function applyUserMarks(
   }
 }
 
-/** Defenders with a user-assigned mark take the position nearest to it, and the rest fill up in order. */
-function assignShapeTargets(
+function assignRemainingMarks(
   defenders: readonly Defender[],
   attack: AttackEstimate,
+): void {
+  assignSpareDefenders(defenders, attack);
+  handOverMarks(defenders, attack, SETTLE_START_MS);
+}
+
+/**
+ * Positions are assigned in the order of all outfield defenders, so that pinning one moves no other.
+ * Defenders after the fourth keep their stored positions.
+ */
+function assignShapeTargets(
+  flow: FlowContent,
+  defenders: readonly Defender[],
   shapePositions: readonly Point[],
 ): void {
-  let freePositions = [...shapePositions];
+  const outfielderIds = flow.pieces
+    .filter(({type}) => type === 'defender')
+    .map(({id}) => id);
+  for (const defender of defenders) {
+    defender.target =
+      shapePositions[outfielderIds.indexOf(defender.id)] ?? defender.position;
+  }
+}
+
+/** Each defender with a mark exchanges its target for the remaining one that is nearest to that mark. */
+function exchangeTargetsForMarks(
+  defenders: readonly Defender[],
+  attack: AttackEstimate,
+): void {
+  let remainingDefenders = defenders;
   for (const defender of defenders) {
     const mark = getMark(defender, attack);
     const nearest =
       mark &&
-      findMinimum(freePositions, position =>
-        getDistance(position, mark.markingPoint),
+      findMinimum(remainingDefenders, ({target}) =>
+        getDistance(target, mark.markingPoint),
       );
     if (nearest) {
-      defender.target = nearest;
-      freePositions = freePositions.filter(position => position !== nearest);
+      [defender.target, nearest.target] = [nearest.target, defender.target];
+      remainingDefenders = remainingDefenders.filter(
+        other => other !== defender,
+      );
     }
-  }
-  for (const defender of defenders.filter(
-    ({markIndex}) => markIndex === null,
-  )) {
-    defender.target = freePositions.shift() ?? defender.target;
   }
 }
 
-function listFrozenPlayers(context: DefenceContext): Motion[] {
-  const positions = [...context.attackers, ...context.scriptedDefenders].map(
+function listStartObstacles(context: DefenceContext): Obstacle[] {
+  const positions = [...context.scriptedDefenders, ...context.attackers].map(
     ({track}) => sampleTrack(track, 0),
   );
   if (context.goalkeeperId !== null) {
     positions.push(positionGoalkeeper(context, 0));
   }
-  return positions.map(position => ({position, velocity: ZERO_VELOCITY}));
+  return positions.map(createStaticObstacle);
 }
 
 /** Puts each defender on its target, then moves it until it is clear of the other players. */
@@ -95,58 +122,54 @@ function settleDefenders(
   defenders: readonly Defender[],
   constrainPosition: (position: Point) => Point = position => position,
 ): void {
-  const players = [...defenders, ...listFrozenPlayers(context)];
+  const obstacles = [...defenders, ...listStartObstacles(context)];
   for (const defender of defenders) {
+    defender.target = constrainPosition(defender.target);
     defender.position = defender.target;
   }
-  for (let tickIndex = 0; tickIndex < SETTLE_TICK_COUNT; tickIndex++) {
-    moveDefenders(defenders, players, BASE_SPEED_MPS);
+  for (let tickIndex = 0; tickIndex < MAX_SETTLE_TICK_COUNT; tickIndex++) {
+    moveDefenders(defenders, obstacles, BASE_SPEED_MPS);
     for (const defender of defenders) {
       defender.position = constrainPosition(defender.position);
     }
-    if (defenders.every(isAtRest)) {
+    if (defenders.every(({isAtRest}) => isAtRest)) {
       break;
     }
   }
   for (const defender of defenders) {
-    defender.velocity = ZERO_VELOCITY;
+    defender.velocity = ZERO_VECTOR;
   }
 }
 
-function assignStartingMarks(
-  defenders: readonly Defender[],
-  attack: AttackEstimate,
-): void {
-  assignSpareDefenders(defenders, attack, -Infinity);
-  handOverMarks(defenders, attack, SETTLE_START_MS);
-}
-
-/** Creates the automatic outfield defenders with their marks and positions at time zero. */
+/** Creates the automatic outfield defenders for `pieces`, with their marks and positions at time zero. */
 export function placeDefenders(
+  flow: FlowContent,
   context: DefenceContext,
   pieces: readonly Piece[],
-  setPlay: SetPlay,
 ): Defender[] {
   const {settings} = context;
-  const defenders = pieces.map(createDefender);
+  const defenders = pieces.map(piece =>
+    createDefender(piece.id, toPosition(piece)),
+  );
   const attack = estimatePositions(context, SETTLE_START_MS);
   applyUserMarks(context, defenders);
-  if (setPlay === 'none') {
-    assignStartingMarks(defenders, attack);
-    computeTargets(defenders, attack, settings);
+  if (flow.setPlay === 'none') {
+    assignRemainingMarks(defenders, attack);
+    computeTargets(defenders, attack, settings, START_PRESSURE_DISTANCE_M);
     settleDefenders(context, defenders);
   } else {
     const {ballPosition} = attack;
     const shape = settings.setPieceShape ?? DEFAULT_SET_PIECE_SHAPE;
     assignShapeTargets(
+      flow,
       defenders,
-      attack,
-      getShapePositions(setPlay, shape, ballPosition),
+      getShapePositions(flow.setPlay, shape, ballPosition),
     );
+    exchangeTargetsForMarks(defenders, attack);
     settleDefenders(context, defenders, position =>
       keepRestartDistance(position, ballPosition),
     );
-    assignStartingMarks(defenders, attack);
+    assignRemainingMarks(defenders, attack);
   }
   return defenders;
 }

@@ -1,7 +1,8 @@
 import {ATTACKED_GOAL_CENTER} from 'src/domain/court/court';
-import {getDistance, offsetToward, type Point} from 'src/domain/geometry/point';
+import {offsetToward, type Point} from 'src/domain/geometry/point';
 import {sampleTrack} from 'src/domain/timeline/track';
 import type {DefenceContext} from './types';
+import {getGoalDistance} from './vectors';
 
 const MIN_DEPTH_M = 0.5;
 const DEPTH_PER_STEP_M = 0.04;
@@ -15,7 +16,7 @@ export function positionGoalkeeper(
 ): Point {
   const sampleMs = Math.min(tMs, shotMs);
   const ballPosition = sampleTrack(ballTrack, sampleMs);
-  const ballDistance = getDistance(ballPosition, ATTACKED_GOAL_CENTER);
+  const ballDistance = getGoalDistance(ballPosition);
   const angleSine = ballDistance === 0 ? 0 : ballPosition.y / ballDistance;
   const maxDepth = MIN_DEPTH_M + DEPTH_PER_STEP_M * settings.gkDepth;
   let depth = Math.min(
@@ -24,10 +25,7 @@ export function positionGoalkeeper(
     ballDistance,
   );
   for (const {track} of attackers) {
-    const goalDistance = getDistance(
-      sampleTrack(track, sampleMs),
-      ATTACKED_GOAL_CENTER,
-    );
+    const goalDistance = getGoalDistance(sampleTrack(track, sampleMs));
     depth = Math.min(depth, goalDistance - ATTACKER_CLEARANCE_M);
   }
   return offsetToward(

@@ -32,10 +32,12 @@ export interface DefenceContext {
   readonly shotMs: number;
 }
 
-/** A position in metres and a velocity in metres per second. */
-export interface Motion {
+/** A player that automatic defenders keep clear of. The velocity is in metres per second. */
+export interface Obstacle {
   readonly position: Point;
   readonly velocity: Point;
+  /** True if the player also keeps clear of others. */
+  readonly canYield: boolean;
 }
 
 /** An attacker as the defenders perceive it. */
@@ -43,7 +45,10 @@ export interface AttackerEstimate {
   /** The index in DefenceContext.attackers. */
   readonly index: number;
   readonly position: Point;
+  /** Movement away from the goal is not extrapolated, so that a feint does not draw a defender out. */
   readonly goalDistance: number;
+  /** Lower than `goalDistance` during a run toward the goal. */
+  readonly anticipatedGoalDistance: number;
   /** The point to which a defender's distance is measured when marks are assigned. */
   readonly markingPoint: Point;
   readonly needsMarker: boolean;
@@ -55,13 +60,17 @@ export interface AttackEstimate {
   readonly holder: AttackerEstimate | null;
   /** The position of `holder`, or of the loose ball. */
   readonly ballPosition: Point;
+  /** The pinned and recorded outfield defenders, at the time to which the attack is extrapolated. */
+  readonly scriptedDefenderPositions: readonly Point[];
 }
 
 /** The mutable state of an automatic outfield defender. */
-export interface Defender {
+export interface Defender extends Obstacle {
   readonly id: string;
   position: Point;
   velocity: Point;
+  /** True after two consecutive ticks of negligible speed. One alone can be a change of direction. */
+  isAtRest: boolean;
   target: Point;
   /** An index in DefenceContext.attackers. */
   markIndex: number | null;
