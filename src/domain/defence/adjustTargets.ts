@@ -57,13 +57,14 @@ interface CoverOption {
 function createCoverOption(
   defender: Defender,
   attack: AttackEstimate,
+  ballGoalDistance: number,
 ): CoverOption {
   const mark = getMark(defender, attack);
   const weight = mark ? getCoverWeight(mark) : 1;
   const deepPosition = limitDistance(
     ATTACKED_GOAL_CENTER,
     defender.target,
-    getGoalDistance(attack.ballPosition) - COVER_DEPTH_M,
+    ballGoalDistance - COVER_DEPTH_M,
   );
   const position = limitDistance(
     attack.ballPosition,
@@ -87,11 +88,12 @@ export function coverHolder(
   attack: AttackEstimate,
   coverRatio: number,
 ): void {
-  if (getGoalDistance(attack.ballPosition) < MIN_COVERED_GOAL_DISTANCE_M) {
+  const ballGoalDistance = getGoalDistance(attack.ballPosition);
+  if (ballGoalDistance < MIN_COVERED_GOAL_DISTANCE_M) {
     return;
   }
   const options = defenders.map(defender =>
-    createCoverOption(defender, attack),
+    createCoverOption(defender, attack, ballGoalDistance),
   );
   const minCost = Math.min(...options.map(({cost}) => cost));
   for (const {defender, position, weight, cost} of options) {

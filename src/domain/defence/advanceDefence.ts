@@ -1,56 +1,41 @@
-import type {Point} from 'src/domain/geometry/point';
+import {sampleTrack} from 'src/domain/timeline/track';
 import {assignMarks} from './assignMarks';
-import {createScriptedObstacle, createStaticObstacle} from './avoidance';
-import {createHolds, isHeld, lockBlockerMarks, type Block} from './blocks';
+import {createHolds, isHeld, lockBlockerMarks} from './blocks';
 import {computeTargets} from './computeTargets';
 import {BASE_SPEED_MPS, TICK_MS} from './constants';
 import {estimatePositions} from './estimatePositions';
 import {moveDefenders} from './moveDefenders';
+import {listObstacles, refreshObstacles} from './obstacles';
 import {positionGoalkeeper} from './positionGoalkeeper';
-import type {DefenceContext, Defender, Hold, Obstacle} from './types';
+import type {DefenceState, Defender} from './types';
 import {ZERO_VECTOR} from './vectors';
 
-/** The accumulator of simulateDefence, mutated by each tick. */
-export interface DefenceState {
-  readonly context: DefenceContext;
-  readonly defenders: readonly Defender[];
-  readonly blocks: readonly Block[];
-  readonly holds: Hold[];
-  goalkeeperPosition: Point;
-}
-
-/** Later obstacles take precedence in avoidance, so those that cannot yield come last. */
-function listObstacles(
-  {context, defenders, goalkeeperPosition}: DefenceState,
-  tMs: number,
-): Obstacle[] {
-  const obstacles: Obstacle[] = [...defenders];
-  if (context.goalkeeperId !== null) {
-    obstacles.push(createStaticObstacle(goalkeeperPosition));
-  }
-  for (const player of [...context.scriptedDefenders, ...context.attackers]) {
-    obstacles.push(createScriptedObstacle(player, tMs));
-  }
-  return obstacles;
-}
-
-/** Simulates the tick that ends at `tMs`. */
-export function advanceDefence(state: DefenceState, tMs: number): void {
-  const {context, defenders, blocks, holds} = state;
-  state.goalkeeperPosition = positionGoalkeeper(context, tMs);
-  holds.push(...createHolds(context, defenders, blocks, tMs));
-  if (tMs - TICK_MS < context.releaseMs) {
-    return;
-  }
-  if (tMs < context.shotMs) {
-    const attack = estimatePositions(context, tMs - context.reactionMs);
-    lockBlockerMarks(defenders, blocks, tMs);
-    assignMarks(defenders, attack, tMs);
+function updateTargets(state: DefenceState, tMs: number): void {
+  const {context, defenders} = state;
+  const attack = estimatePositions(
+    context,
+    tMs - context.reactionMs,
+    state.attack,
+  );
+  const previousMarkIndexes = defenders.map(({markIndex}) => markIndex);
+  lockBlockerMarks(defenders, context.blocks, tMs);
+  assignMarks(defenders, attack, tMs);
+  // The targets depend on nothing but the estimate and the marks.
+  if (
+    attack !== state.attack ||
+    defenders.some(
+      ({markIndex}, index) => markIndex !== previousMarkIndexes[index],
+    )
+  ) {
     computeTargets(defenders, attack, context.settings);
   }
+  state.attack = attack;
+}
+
+function moveOutfielders(state: DefenceState, tMs: number): void {
   const movingDefenders: Defender[] = [];
-  for (const defender of defenders) {
-    if (isHeld(defender, holds, tMs)) {
+  for (const defender of state.defenders) {
+    if (isHeld(defender, state.holds, tMs)) {
       defender.velocity = ZERO_VECTOR;
       defender.isAtRest = false;
     } else {
@@ -59,7 +44,28 @@ export function advanceDefence(state: DefenceState, tMs: number): void {
   }
   moveDefenders(
     movingDefenders,
-    listObstacles(state, tMs - TICK_MS),
-    context.settings.speed * BASE_SPEED_MPS,
+    listObstacles(state),
+    state.context.settings.speed * BASE_SPEED_MPS,
   );
+}
+
+/** Simulates the tick that ends at `tMs`. Targets and the goalkeeper freeze at a shot. */
+export function advanceDefence(state: DefenceState, tMs: number): void {
+  const {context} = state;
+  state.holds.push(...createHolds(context, state.defenders, tMs));
+  if (tMs - TICK_MS >= context.releaseMs) {
+    if (tMs < context.shotMs) {
+      updateTargets(state, tMs);
+    }
+    moveOutfielders(state, tMs);
+  }
+  refreshObstacles(state.attackerObstacles, tMs);
+  refreshObstacles(state.scriptedDefenderObstacles, tMs);
+  if (tMs - TICK_MS < context.shotMs) {
+    state.goalkeeperPosition = positionGoalkeeper(
+      sampleTrack(context.ballTrack, Math.min(tMs, context.shotMs)),
+      state.attackerObstacles.map(({position}) => position),
+      context.settings.gkDepth,
+    );
+  }
 }

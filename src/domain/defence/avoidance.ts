@@ -1,15 +1,14 @@
 import {clampNumber, getDistance, type Point} from 'src/domain/geometry/point';
-import {sampleTrack} from 'src/domain/timeline/track';
-import type {Defender, Obstacle, ScriptedPlayer} from './types';
-import {ZERO_VECTOR, addScaled, getDotProduct, getVelocity} from './vectors';
+import {BRAKING_TIME_S} from './constants';
+import type {Defender, Obstacle} from './types';
+import {addScaled, getDotProduct} from './vectors';
 
 const CLEARANCE_M = 1.8;
 /** A defender far from its target accepts less clearance, so that it can pass between two players. */
 const PASSING_CLEARANCE_M = 1.45;
 const PASSING_TARGET_DISTANCE_M = 1.5;
 const PASSING_RAMP_M = 1;
-const BRAKING_TIME_S = 0.25;
-const OBSTACLE_RANGE_M = 4.5;
+const OBSTACLE_RANGE_M = 4;
 /** Automatic defenders avoid each other, so each allows for only this share of the other's velocity. */
 const MUTUAL_AVOIDANCE_RATIO = 0.5;
 const SPEED_TOLERANCE_MPS = 0.01;
@@ -23,27 +22,6 @@ export interface SpeedLimit {
   /** Negative if the defender must move away. */
   readonly maxSpeedMps: number;
   readonly needsDetour: boolean;
-}
-
-/**
- * A scripted player cannot avoid a defender, so its velocity is averaged over the next
- * BRAKING_TIME_S, which gives the defender time to yield.
- */
-export function createScriptedObstacle(
-  {track}: ScriptedPlayer,
-  tMs: number,
-): Obstacle {
-  const position = sampleTrack(track, tMs);
-  const next = sampleTrack(track, tMs + BRAKING_TIME_S * 1000);
-  return {
-    position,
-    velocity: getVelocity(position, next, BRAKING_TIME_S),
-    canYield: false,
-  };
-}
-
-export function createStaticObstacle(position: Point): Obstacle {
-  return {position, velocity: ZERO_VECTOR, canYield: false};
 }
 
 function getClearance({position, target}: Defender): number {
@@ -65,13 +43,19 @@ export function listSpeedLimits(
   const targetOffset = {x: defender.target.x - x, y: defender.target.y - y};
   const clearance = getClearance(defender);
   const limits: SpeedLimit[] = [];
-  for (const obstacle of obstacles) {
+  // This is the innermost loop of the simulation, so it uses an index and rejects without a square root.
+  for (let index = 0; index < obstacles.length; index++) {
+    const obstacle = obstacles[index];
     const offsetX = obstacle.position.x - x;
     const offsetY = obstacle.position.y - y;
-    const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
-    if (distance > OBSTACLE_RANGE_M || obstacle === defender) {
+    const squaredDistance = offsetX * offsetX + offsetY * offsetY;
+    if (
+      squaredDistance > OBSTACLE_RANGE_M * OBSTACLE_RANGE_M ||
+      obstacle === defender
+    ) {
       continue;
     }
+    const distance = Math.sqrt(squaredDistance);
     const direction =
       distance === 0
         ? COINCIDENT_DIRECTION

@@ -1,38 +1,11 @@
 import {DISTANCE_EPSILON_M} from 'src/domain/flow/pieces';
-import {getLastPoint} from 'src/domain/geometry/path';
-import {findMinimum, getDistance, type Point} from 'src/domain/geometry/point';
+import {findMinimum, getDistance} from 'src/domain/geometry/point';
 import {sampleTrack} from 'src/domain/timeline/track';
-import type {Timeline} from 'src/domain/timeline/types';
 import {TICK_MS} from './constants';
-import type {DefenceContext, Defender, Hold} from './types';
+import type {Block, DefenceContext, Defender, Hold} from './types';
 
 const BLOCK_RANGE_M = 2.5;
 const HOLD_DURATION_MS = 800;
-
-/** A run with isBlock set. */
-export interface Block {
-  /** An index in DefenceContext.attackers. */
-  readonly blockerIndex: number;
-  readonly startMs: number;
-  readonly endMs: number;
-  readonly endPosition: Point;
-}
-
-export function listBlocks(
-  context: DefenceContext,
-  timeline: Timeline,
-): Block[] {
-  return timeline.actions
-    .filter(({action}) => action.type === 'run' && action.isBlock)
-    .map(({action, computedStartMs, computedEndMs, route}) => ({
-      blockerIndex: context.attackers.findIndex(
-        ({id}) => id === action.actorId,
-      ),
-      startMs: computedStartMs,
-      endMs: computedEndMs,
-      endPosition: getLastPoint(route),
-    }));
-}
 
 /** A recorded defender follows its track, and a goalkeeper the ball, so neither can be held. */
 function findBlockedDefenderId(
@@ -57,10 +30,9 @@ function findBlockedDefenderId(
 export function createHolds(
   context: DefenceContext,
   defenders: readonly Defender[],
-  blocks: readonly Block[],
   tMs: number,
 ): Hold[] {
-  return blocks
+  return context.blocks
     .filter(({endMs}) => endMs >= tMs - TICK_MS && endMs < tMs)
     .flatMap(block => {
       const defenderId = findBlockedDefenderId(context, defenders, block);

@@ -18,6 +18,8 @@ import type {AttackEstimate, Defender} from './types';
 import {limitDistance} from './vectors';
 
 const PRESSURE_DISTANCE_M = 2;
+/** The marker stays closer to a dribbler by the distance covered in this time, so that a turn opens a smaller gap. */
+const DRIBBLE_CLOSING_TIME_S = 0.1;
 const SUPPORT_LINE_OFFSET_M = 3;
 const LAST_LINE_OFFSET_M = 7;
 
@@ -70,7 +72,7 @@ export function computeTargets(
       defender.target = computePressureTarget(
         attack,
         pressLineY,
-        pressureDistanceM,
+        pressureDistanceM - DRIBBLE_CLOSING_TIME_S * mark.radialSpeedMps,
       );
     } else {
       const maxY = mark === deepestAttacker ? lastLineY : supportLineY;

@@ -7,6 +7,7 @@ import {offsetToward} from 'src/domain/geometry/point';
 import {findFloorIndex} from 'src/domain/geometry/series';
 import {sampleTrack} from 'src/domain/timeline/track';
 import {TICK_MS, TICK_S} from './constants';
+import {getStandstillEndMs} from './getStandstillEndMs';
 import type {
   AttackEstimate,
   AttackerEstimate,
@@ -52,43 +53,61 @@ function estimateAttacker(
           y: position.y,
         });
   const currentGoalDistance = getGoalDistance(current);
-  const goalDistance = Math.min(currentGoalDistance, getGoalDistance(position));
+  const extrapolatedGoalDistance = getGoalDistance(position);
+  const goalDistance = Math.min(currentGoalDistance, extrapolatedGoalDistance);
   const goalwardSpeedMps =
-    (currentGoalDistance - goalDistance) / EXTRAPOLATION_S;
+    (currentGoalDistance - extrapolatedGoalDistance) / EXTRAPOLATION_S;
   return {
     index,
     position,
     goalDistance,
-    anticipatedGoalDistance: goalDistance - goalwardSpeedMps * RUN_LOOKAHEAD_S,
+    anticipatedGoalDistance:
+      goalDistance - Math.max(0, goalwardSpeedMps) * RUN_LOOKAHEAD_S,
+    radialSpeedMps: Math.abs(goalwardSpeedMps),
     markingPoint: offsetToward(
       anticipatedPosition,
       ATTACKED_GOAL_CENTER,
       MARKING_POINT_OFFSET_M,
     ),
     needsMarker: !isGoalkeeper || isHolder || position.y < COURT_LENGTH_M / 2,
+    validUntilMs: getStandstillEndMs(track, perceivedMs - TICK_MS),
   };
 }
 
-/** Extrapolates the attack from its state at `perceivedMs`. A negative time gives the starting state. */
+/** Extrapolates the attack from its state at `perceivedMs`. Returns `previous`, or parts of it, while valid. */
 export function estimatePositions(
   context: DefenceContext,
   perceivedMs: number,
+  previous?: AttackEstimate,
 ): AttackEstimate {
   const holderId = findHolderId(context, perceivedMs);
   const holderIndex = context.attackers.findIndex(({id}) => id === holderId);
+  const reusable =
+    previous?.holder?.index === holderIndex ? previous : undefined;
+  if (reusable && perceivedMs <= reusable.validUntilMs) {
+    return reusable;
+  }
   const attackers = context.attackers.map((attacker, index) =>
-    estimateAttacker(attacker, index, index === holderIndex, perceivedMs),
+    reusable && perceivedMs <= reusable.attackers[index].validUntilMs
+      ? reusable.attackers[index]
+      : estimateAttacker(attacker, index, index === holderIndex, perceivedMs),
   );
   const holder = holderIndex < 0 ? null : attackers[holderIndex];
+  const extrapolatedMs =
+    perceivedMs < 0 ? 0 : perceivedMs + EXTRAPOLATION_S * 1000;
+  const teammates = context.scriptedDefenders.filter(
+    ({isGoalkeeper}) => !isGoalkeeper,
+  );
   return {
     attackers,
     holder,
     ballPosition:
       holder?.position ?? sampleTrack(context.ballTrack, perceivedMs),
-    scriptedDefenderPositions: context.scriptedDefenders
-      .filter(({isGoalkeeper}) => !isGoalkeeper)
-      .map(({track}) =>
-        sampleTrack(track, perceivedMs + EXTRAPOLATION_S * 1000),
-      ),
+    scriptedDefenderPositions: teammates.map(({track}) =>
+      sampleTrack(track, extrapolatedMs),
+    ),
+    validUntilMs: teammates.some(({isRecorded}) => isRecorded)
+      ? perceivedMs
+      : Math.min(...attackers.map(({validUntilMs}) => validUntilMs)),
   };
 }

@@ -1,7 +1,7 @@
+import {getDistance} from 'src/domain/geometry/point';
 import {
   getMark,
   getMarkingCost,
-  getMarkingDistance,
   getRecoveryDistance,
   isMarkLocked,
   setMark,
@@ -16,56 +16,46 @@ const HOLDER_WEIGHT = 2;
 interface Assignment {
   readonly defender: Defender;
   readonly mark: AttackerEstimate;
+  /** From the defender to the mark's markingPoint. */
+  readonly distance: number;
   readonly weight: number;
 }
 
-type Metric = (defender: Defender, attacker: AttackerEstimate) => number;
-
-/** Returns how much `metric` falls for the mark of `from` if the defender of `to` takes it. */
-function getGain(metric: Metric, from: Assignment, to: Assignment): number {
-  return metric(from.defender, from.mark) - metric(to.defender, from.mark);
-}
-
-function isOneMuchCloser(first: Assignment, second: Assignment): boolean {
+/** True if `other` is more than MIN_ADVANTAGE_M closer to the mark than the assigned defender. */
+function isMuchCloser(other: Defender, {mark, distance}: Assignment): boolean {
+  const maxDistance = distance - MIN_ADVANTAGE_M;
   return (
-    getGain(getMarkingDistance, first, second) > MIN_ADVANTAGE_M ||
-    getGain(getMarkingDistance, second, first) > MIN_ADVANTAGE_M
+    maxDistance > 0 &&
+    getDistance(other.position, mark.markingPoint) < maxDistance
   );
 }
 
-function lowersTotalCost(first: Assignment, second: Assignment): boolean {
+function getCostGain(
+  {defender, mark, weight}: Assignment,
+  other: Defender,
+): number {
   return (
-    first.weight * getGain(getMarkingCost, first, second) +
-      second.weight * getGain(getMarkingCost, second, first) >
-    MIN_TOTAL_GAIN_M
+    weight * (getMarkingCost(defender, mark) - getMarkingCost(other, mark))
   );
 }
 
-function keepsGoalSide(first: Assignment, second: Assignment): boolean {
-  return (
-    getGain(getRecoveryDistance, first, second) +
-      getGain(getRecoveryDistance, second, first) >=
-    0
-  );
+function getRecoveryGain(
+  {defender, mark}: Assignment,
+  other: Defender,
+): number {
+  return getRecoveryDistance(defender, mark) - getRecoveryDistance(other, mark);
 }
 
-function listUnlockedAssignments(
-  defenders: readonly Defender[],
-  attack: AttackEstimate,
-  tMs: number,
-): Assignment[] {
-  const assignments: Assignment[] = [];
-  for (const defender of defenders) {
-    const mark = getMark(defender, attack);
-    if (mark && !isMarkLocked(defender, tMs)) {
-      assignments.push({
-        defender,
-        mark,
-        weight: mark === attack.holder ? HOLDER_WEIGHT : 1,
-      });
-    }
-  }
-  return assignments;
+function shouldSwap(first: Assignment, second: Assignment): boolean {
+  return (
+    (isMuchCloser(second.defender, first) ||
+      isMuchCloser(first.defender, second)) &&
+    getCostGain(first, second.defender) + getCostGain(second, first.defender) >
+      MIN_TOTAL_GAIN_M &&
+    getRecoveryGain(first, second.defender) +
+      getRecoveryGain(second, first.defender) >=
+      0
+  );
 }
 
 /** Swaps the marks of the first pair of defenders that are better positioned for each other's mark. */
@@ -74,21 +64,24 @@ export function handOverMarks(
   attack: AttackEstimate,
   tMs: number,
 ): void {
-  const assignments = listUnlockedAssignments(defenders, attack, tMs);
-  for (let index = 0; index < assignments.length - 1; index++) {
-    const first = assignments[index];
-    const second = assignments
-      .slice(index + 1)
-      .find(
-        other =>
-          isOneMuchCloser(first, other) &&
-          lowersTotalCost(first, other) &&
-          keepsGoalSide(first, other),
-      );
-    if (second) {
-      setMark(first.defender, second.mark, tMs);
-      setMark(second.defender, first.mark, tMs);
+  const assignments: Assignment[] = [];
+  for (const defender of defenders) {
+    const mark = getMark(defender, attack);
+    if (!mark || isMarkLocked(defender, tMs)) {
+      continue;
+    }
+    const assignment = {
+      defender,
+      mark,
+      distance: getDistance(defender.position, mark.markingPoint),
+      weight: mark === attack.holder ? HOLDER_WEIGHT : 1,
+    };
+    const partner = assignments.find(other => shouldSwap(assignment, other));
+    if (partner) {
+      setMark(defender, partner.mark, tMs);
+      setMark(partner.defender, mark, tMs);
       return;
     }
+    assignments.push(assignment);
   }
 }

@@ -1,12 +1,18 @@
 import {clampToCourt} from 'src/domain/court/court';
-import {getDistance, type Point} from 'src/domain/geometry/point';
-import {applySpeedLimit, listSpeedLimits, steerAround} from './avoidance';
+import type {Point} from 'src/domain/geometry/point';
+import {
+  applySpeedLimit,
+  listSpeedLimits,
+  steerAround,
+  type SpeedLimit,
+} from './avoidance';
 import {TICK_S} from './constants';
 import type {Defender, Obstacle} from './types';
 import {
   ZERO_VECTOR,
   addScaled,
   getDotProduct,
+  getSquaredLength,
   getVelocity,
   limitDistance,
 } from './vectors';
@@ -31,13 +37,13 @@ function limitVelocity(
 
 function computeVelocity(
   defender: Defender,
-  obstacles: readonly Obstacle[],
+  arrivalVelocity: Point,
+  limits: readonly SpeedLimit[],
   topSpeedMps: number,
 ): Point {
-  const limits = listSpeedLimits(defender, obstacles, topSpeedMps);
   const directVelocity = limitDistance(
     ZERO_VECTOR,
-    getVelocity(defender.position, defender.target, ARRIVAL_TIME_S),
+    arrivalVelocity,
     topSpeedMps,
   );
   let velocity = limitVelocity(
@@ -60,7 +66,39 @@ function computeVelocity(
 }
 
 function isNegligible(velocity: Point): boolean {
-  return getDistance(ZERO_VECTOR, velocity) < REST_SPEED_MPS;
+  return getSquaredLength(velocity) < REST_SPEED_MPS * REST_SPEED_MPS;
+}
+
+function moveDefender(
+  defender: Defender,
+  obstacles: readonly Obstacle[],
+  topSpeedMps: number,
+): void {
+  const limits = listSpeedLimits(defender, obstacles, topSpeedMps);
+  const arrivalVelocity = getVelocity(
+    defender.position,
+    defender.target,
+    ARRIVAL_TIME_S,
+  );
+  const staysAtRest =
+    defender.isAtRest &&
+    isNegligible(arrivalVelocity) &&
+    limits.every(({maxSpeedMps}) => maxSpeedMps >= 0);
+  if (staysAtRest) {
+    defender.velocity = ZERO_VECTOR;
+    return;
+  }
+  const position = clampToCourt(
+    addScaled(
+      defender.position,
+      computeVelocity(defender, arrivalVelocity, limits, topSpeedMps),
+      TICK_S,
+    ),
+  );
+  const velocity = getVelocity(defender.position, position, TICK_S);
+  defender.isAtRest = isNegligible(velocity) && isNegligible(defender.velocity);
+  defender.position = position;
+  defender.velocity = velocity;
 }
 
 /** Advances `defenders` by one tick. They keep clear of `obstacles`, which may include themselves. */
@@ -69,18 +107,5 @@ export function moveDefenders(
   obstacles: readonly Obstacle[],
   topSpeedMps: number,
 ): void {
-  for (const defender of defenders) {
-    const position = clampToCourt(
-      addScaled(
-        defender.position,
-        computeVelocity(defender, obstacles, topSpeedMps),
-        TICK_S,
-      ),
-    );
-    const velocity = getVelocity(defender.position, position, TICK_S);
-    defender.isAtRest =
-      isNegligible(velocity) && isNegligible(defender.velocity);
-    defender.position = position;
-    defender.velocity = velocity;
-  }
+  defenders.forEach(defender => moveDefender(defender, obstacles, topSpeedMps));
 }

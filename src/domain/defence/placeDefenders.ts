@@ -1,42 +1,29 @@
-import {toPosition} from 'src/domain/court/court';
-import type {FlowContent, Piece} from 'src/domain/flow/types';
+import type {FlowContent} from 'src/domain/flow/types';
 import {findMinimum, getDistance, type Point} from 'src/domain/geometry/point';
 import {
   DEFAULT_SET_PIECE_SHAPE,
   getShapePositions,
   keepRestartDistance,
 } from 'src/domain/presets/setPlays';
-import {sampleTrack} from 'src/domain/timeline/track';
 import {assignSpareDefenders} from './assignMarks';
-import {createStaticObstacle} from './avoidance';
 import {computeTargets} from './computeTargets';
 import {BASE_SPEED_MPS, MARK_COOLDOWN_MS, TICK_MS} from './constants';
-import {estimatePositions} from './estimatePositions';
 import {handOverMarks} from './handOverMarks';
 import {getMark} from './marks';
 import {moveDefenders} from './moveDefenders';
-import {positionGoalkeeper} from './positionGoalkeeper';
-import type {AttackEstimate, DefenceContext, Defender, Obstacle} from './types';
+import {createStaticObstacle, listObstacles} from './obstacles';
+import type {
+  AttackEstimate,
+  DefenceContext,
+  DefenceState,
+  Defender,
+} from './types';
 import {ZERO_VECTOR} from './vectors';
 
 const MAX_SETTLE_TICK_COUNT = 40;
 const SETTLE_START_MS = -MAX_SETTLE_TICK_COUNT * TICK_MS;
 /** Wider than in play, or a holder that dribbles at once would overlap its marker before that reacts. */
 const START_PRESSURE_DISTANCE_M = 2.4;
-
-export function createDefender(id: string, position: Point): Defender {
-  return {
-    id,
-    position,
-    velocity: ZERO_VECTOR,
-    canYield: true,
-    isAtRest: true,
-    target: position,
-    markIndex: null,
-    markLockedUntilMs: -Infinity,
-    markEndTimesMs: new Map(),
-  };
-}
 
 /** If an imported file assigns one attacker to several defenders, the first assignment applies. */
 function applyUserMarks(
@@ -106,23 +93,15 @@ function exchangeTargetsForMarks(
   }
 }
 
-function listStartObstacles(context: DefenceContext): Obstacle[] {
-  const positions = [...context.scriptedDefenders, ...context.attackers].map(
-    ({track}) => sampleTrack(track, 0),
-  );
-  if (context.goalkeeperId !== null) {
-    positions.push(positionGoalkeeper(context, 0));
-  }
-  return positions.map(createStaticObstacle);
-}
-
 /** Puts each defender on its target, then moves it until it is clear of the other players. */
 function settleDefenders(
-  context: DefenceContext,
-  defenders: readonly Defender[],
+  state: DefenceState,
   constrainPosition: (position: Point) => Point = position => position,
 ): void {
-  const obstacles = [...defenders, ...listStartObstacles(context)];
+  const {defenders} = state;
+  const obstacles = listObstacles(state).map(obstacle =>
+    obstacle.canYield ? obstacle : createStaticObstacle(obstacle.position),
+  );
   for (const defender of defenders) {
     defender.target = constrainPosition(defender.target);
     defender.position = defender.target;
@@ -141,22 +120,15 @@ function settleDefenders(
   }
 }
 
-/** Creates the automatic outfield defenders for `pieces`, with their marks and positions at time zero. */
-export function placeDefenders(
-  flow: FlowContent,
-  context: DefenceContext,
-  pieces: readonly Piece[],
-): Defender[] {
+/** Sets the marks and positions of the automatic outfield defenders at time zero. */
+export function placeDefenders(flow: FlowContent, state: DefenceState): void {
+  const {context, defenders, attack} = state;
   const {settings} = context;
-  const defenders = pieces.map(piece =>
-    createDefender(piece.id, toPosition(piece)),
-  );
-  const attack = estimatePositions(context, SETTLE_START_MS);
   applyUserMarks(context, defenders);
   if (flow.setPlay === 'none') {
     assignRemainingMarks(defenders, attack);
     computeTargets(defenders, attack, settings, START_PRESSURE_DISTANCE_M);
-    settleDefenders(context, defenders);
+    settleDefenders(state);
   } else {
     const {ballPosition} = attack;
     const shape = settings.setPieceShape ?? DEFAULT_SET_PIECE_SHAPE;
@@ -166,7 +138,7 @@ export function placeDefenders(
       getShapePositions(flow.setPlay, shape, ballPosition),
     );
     exchangeTargetsForMarks(defenders, attack);
-    settleDefenders(context, defenders, position =>
+    settleDefenders(state, position =>
       keepRestartDistance(position, ballPosition),
     );
     assignRemainingMarks(defenders, attack);

@@ -15,10 +15,20 @@ export interface ScriptedDefender extends ScriptedPlayer {
   readonly isRecorded: boolean;
 }
 
+/** A run with isBlock set. */
+export interface Block {
+  /** An index in DefenceContext.attackers. */
+  readonly blockerIndex: number;
+  readonly startMs: number;
+  readonly endMs: number;
+  readonly endPosition: Point;
+}
+
 /** The inputs that stay constant during a simulation. */
 export interface DefenceContext {
   readonly settings: DefenceSettings;
   readonly attackers: readonly ScriptedPlayer[];
+  readonly blocks: readonly Block[];
   readonly scriptedDefenders: readonly ScriptedDefender[];
   /** The automatic goalkeeper. */
   readonly goalkeeperId: string | null;
@@ -40,6 +50,12 @@ export interface Obstacle {
   readonly canYield: boolean;
 }
 
+export interface ScriptedObstacle extends Obstacle {
+  readonly track: Track;
+  /** The last time for which `position` and `velocity` are correct. */
+  readonly validUntilMs: number;
+}
+
 /** An attacker as the defenders perceive it. */
 export interface AttackerEstimate {
   /** The index in DefenceContext.attackers. */
@@ -49,9 +65,13 @@ export interface AttackerEstimate {
   readonly goalDistance: number;
   /** Lower than `goalDistance` during a run toward the goal. */
   readonly anticipatedGoalDistance: number;
+  /** The absolute speed toward or away from the goal. */
+  readonly radialSpeedMps: number;
   /** The point to which a defender's distance is measured when marks are assigned. */
   readonly markingPoint: Point;
   readonly needsMarker: boolean;
+  /** The last perceived time for which the estimate is correct, unless the holder changes. */
+  readonly validUntilMs: number;
 }
 
 export interface AttackEstimate {
@@ -62,6 +82,8 @@ export interface AttackEstimate {
   readonly ballPosition: Point;
   /** The pinned and recorded outfield defenders, at the time to which the attack is extrapolated. */
   readonly scriptedDefenderPositions: readonly Point[];
+  /** As in AttackerEstimate, for all players. */
+  readonly validUntilMs: number;
 }
 
 /** The mutable state of an automatic outfield defender. */
@@ -85,4 +107,15 @@ export interface Hold {
   readonly defenderId: string;
   readonly startMs: number;
   readonly endMs: number;
+}
+
+/** The accumulator of simulateDefence, mutated by each tick. */
+export interface DefenceState {
+  readonly context: DefenceContext;
+  readonly defenders: readonly Defender[];
+  readonly attackerObstacles: ScriptedObstacle[];
+  readonly scriptedDefenderObstacles: ScriptedObstacle[];
+  readonly holds: Hold[];
+  attack: AttackEstimate;
+  goalkeeperPosition: Point;
 }

@@ -11,6 +11,10 @@ export function getDotProduct(first: Point, second: Point): number {
   return first.x * second.x + first.y * second.y;
 }
 
+export function getSquaredLength({x, y}: Point): number {
+  return x * x + y * y;
+}
+
 export function getGoalDistance(position: Point): number {
   return getDistance(position, ATTACKED_GOAL_CENTER);
 }
