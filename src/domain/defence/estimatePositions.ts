@@ -18,7 +18,8 @@ import {addScaled, getGoalDistance, getVelocity} from './vectors';
 
 const EXTRAPOLATION_S = 0.4;
 /** Marks anticipate a run without the ball further, so that they change before the runner is past. */
-const RUN_LOOKAHEAD_S = 1.8;
+const LATERAL_LOOKAHEAD_S = 1;
+const GOALWARD_LOOKAHEAD_S = 1.8;
 const MARKING_POINT_OFFSET_M = 3;
 
 function findHolderId(
@@ -49,7 +50,7 @@ function estimateAttacker(
     isHolder || velocity.x === 0
       ? position
       : clampToCourt({
-          x: position.x + velocity.x * RUN_LOOKAHEAD_S,
+          x: position.x + velocity.x * LATERAL_LOOKAHEAD_S,
           y: position.y,
         });
   const currentGoalDistance = getGoalDistance(current);
@@ -62,7 +63,7 @@ function estimateAttacker(
     position,
     goalDistance,
     anticipatedGoalDistance:
-      goalDistance - Math.max(0, goalwardSpeedMps) * RUN_LOOKAHEAD_S,
+      goalDistance - Math.max(0, goalwardSpeedMps) * GOALWARD_LOOKAHEAD_S,
     radialSpeedMps: Math.abs(goalwardSpeedMps),
     markingPoint: offsetToward(
       anticipatedPosition,

@@ -74,20 +74,13 @@ export function getRecoveryDistance(
   );
 }
 
-export function getMarkingDistance(
-  defender: Defender,
-  attacker: AttackerEstimate,
-): number {
-  return getDistance(defender.position, attacker.markingPoint);
-}
-
-/** Returns the marking distance plus a penalty for not being goal-side. */
+/** Returns the distance to the markingPoint plus a penalty for not being goal-side. */
 export function getMarkingCost(
   defender: Defender,
   attacker: AttackerEstimate,
 ): number {
   return (
-    getMarkingDistance(defender, attacker) +
+    getDistance(defender.position, attacker.markingPoint) +
     RECOVERY_WEIGHT * getRecoveryDistance(defender, attacker)
   );
 }

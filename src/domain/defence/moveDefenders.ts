@@ -1,12 +1,8 @@
 import {clampToCourt} from 'src/domain/court/court';
 import type {Point} from 'src/domain/geometry/point';
-import {
-  applySpeedLimit,
-  listSpeedLimits,
-  steerAround,
-  type SpeedLimit,
-} from './avoidance';
 import {TICK_S} from './constants';
+import {applySpeedLimit, listSpeedLimits, type SpeedLimit} from './speedLimits';
+import {steerAroundObstacles} from './steerAroundObstacles';
 import type {Defender, Obstacle} from './types';
 import {
   ZERO_VECTOR,
@@ -48,7 +44,7 @@ function computeVelocity(
   );
   let velocity = limitVelocity(
     defender,
-    limits.reduce(steerAround, directVelocity),
+    steerAroundObstacles(defender.position, directVelocity, limits),
     topSpeedMps,
   );
   // Capping can violate a closing speed limit again, so the two are applied alternately.

@@ -18,7 +18,7 @@ export const DEFAULT_SET_PIECE_SHAPE: SetPieceShape = 'Y';
 const RESTART_DISTANCE_M = 5.05;
 const DEFAULT_KICK_IN_Y_M = 10;
 /** Keeps the shape on the court when the kick-in is near the far goal line. */
-const MAX_SHAPE_SHIFT_M = 24;
+const MAX_SHAPE_SHIFT_M = 26.5;
 
 /** For a restart on the right side. The kicker comes first. */
 const ATTACK_COORDINATES: Record<Restart, readonly Coordinates[]> = {

@@ -11,6 +11,7 @@ const PASSING_RAMP_M = 1;
 const OBSTACLE_RANGE_M = 4;
 /** Automatic defenders avoid each other, so each allows for only this share of the other's velocity. */
 const MUTUAL_AVOIDANCE_RATIO = 0.5;
+const MIN_APPROACH_SPEED_MPS = 1;
 const SPEED_TOLERANCE_MPS = 0.01;
 /** Coincident players have no direction between them, so they separate along this one. */
 const COINCIDENT_DIRECTION: Point = {x: 0.6, y: 0.8};
@@ -21,6 +22,9 @@ export interface SpeedLimit {
   readonly direction: Point;
   /** Negative if the defender must move away. */
   readonly maxSpeedMps: number;
+  /** True for a scripted player that runs toward the defender. */
+  readonly isApproaching: boolean;
+  /** True if the obstacle is on the way to the target, or too fast to retreat from. */
   readonly needsDetour: boolean;
 }
 
@@ -63,37 +67,25 @@ export function listSpeedLimits(
     const approachSpeedMps =
       -getDotProduct(obstacle.velocity, direction) *
       (obstacle.canYield ? MUTUAL_AVOIDANCE_RATIO : 1);
-    const isTargetBeyond = getDotProduct(targetOffset, direction) > distance;
+    const isApproaching =
+      !obstacle.canYield && approachSpeedMps > MIN_APPROACH_SPEED_MPS;
+    const isBeforeTarget =
+      getDotProduct(targetOffset, direction) > (isApproaching ? 0 : distance);
     limits.push({
       direction,
       maxSpeedMps: (distance - clearance) / BRAKING_TIME_S - approachSpeedMps,
-      needsDetour: isTargetBeyond || approachSpeedMps > topSpeedMps,
+      isApproaching,
+      needsDetour: isBeforeTarget || approachSpeedMps > topSpeedMps,
     });
   }
   return limits;
 }
 
-function getExcessSpeed(
+export function getExcessSpeed(
   velocity: Point,
   {direction, maxSpeedMps}: SpeedLimit,
 ): number {
   return getDotProduct(velocity, direction) - maxSpeedMps;
-}
-
-/** Turns the excess closing speed sideways if the obstacle is before the target or too fast to retreat from. */
-export function steerAround(velocity: Point, limit: SpeedLimit): Point {
-  const excessSpeed = limit.needsDetour ? getExcessSpeed(velocity, limit) : 0;
-  if (excessSpeed <= 0) {
-    return velocity;
-  }
-  const {direction} = limit;
-  const tangent = {x: -direction.y, y: direction.x};
-  const turnSign = getDotProduct(velocity, tangent) >= 0 ? 1 : -1;
-  return addScaled(
-    addScaled(velocity, direction, -excessSpeed),
-    tangent,
-    turnSign * excessSpeed,
-  );
 }
 
 /** Removes the excess closing speed. Returns `velocity` itself if there is none. */
