@@ -1,3 +1,5 @@
+import {ATTACKED_GOAL_CENTER} from 'src/domain/court/court';
+import {getDistance, offsetToward} from 'src/domain/geometry/point';
 import {sampleTrack} from 'src/domain/timeline/track';
 import {assignMarks} from './assignMarks';
 import {createHolds, isHeld, lockBlockerMarks} from './blocks';
@@ -8,7 +10,9 @@ import {moveDefenders} from './moveDefenders';
 import {listObstacles, refreshObstacles} from './obstacles';
 import {positionGoalkeeper} from './positionGoalkeeper';
 import type {DefenceState, Defender} from './types';
-import {ZERO_VECTOR} from './vectors';
+import {ZERO_VECTOR, getGoalDistance} from './vectors';
+
+const GOALKEEPER_CLEARANCE_M = 1.5;
 
 function updateTargets(state: DefenceState, tMs: number): void {
   const {context, defenders} = state;
@@ -49,6 +53,26 @@ function moveOutfielders(state: DefenceState, tMs: number): void {
   );
 }
 
+/** The goalkeeper does not advance into an outfield defender. */
+function moveGoalkeeper(state: DefenceState, tMs: number): void {
+  const {ballTrack, settings, shotMs} = state.context;
+  const position = positionGoalkeeper(
+    sampleTrack(ballTrack, Math.min(tMs, shotMs)),
+    state.attackerObstacles.map(attacker => attacker.position),
+    settings.gkDepth,
+  );
+  const previousDepth = getGoalDistance(state.goalkeeperPosition);
+  const isObstructed =
+    getGoalDistance(position) > previousDepth &&
+    state.defenders.some(
+      defender =>
+        getDistance(defender.position, position) < GOALKEEPER_CLEARANCE_M,
+    );
+  state.goalkeeperPosition = isObstructed
+    ? offsetToward(ATTACKED_GOAL_CENTER, position, previousDepth)
+    : position;
+}
+
 /** Simulates the tick that ends at `tMs`. Targets and the goalkeeper freeze at a shot. */
 export function advanceDefence(state: DefenceState, tMs: number): void {
   const {context} = state;
@@ -62,10 +86,6 @@ export function advanceDefence(state: DefenceState, tMs: number): void {
   refreshObstacles(state.attackerObstacles, tMs);
   refreshObstacles(state.scriptedDefenderObstacles, tMs);
   if (tMs - TICK_MS < context.shotMs) {
-    state.goalkeeperPosition = positionGoalkeeper(
-      sampleTrack(context.ballTrack, Math.min(tMs, context.shotMs)),
-      state.attackerObstacles.map(({position}) => position),
-      context.settings.gkDepth,
-    );
+    moveGoalkeeper(state, tMs);
   }
 }

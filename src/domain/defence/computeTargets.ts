@@ -66,6 +66,7 @@ export function computeTargets(
   const deepestAttacker = findMinimum(attackers, ({position}) => position.y);
   for (const defender of defenders) {
     const mark = getMark(defender, attack);
+    defender.reversalCount = 0;
     if (!mark) {
       defender.target = computeSpareTarget(ballPosition, supportLineY);
     } else if (mark === holder) {

@@ -9,7 +9,6 @@ export const PRESS_LINE_Y_M: Record<Approach, number> = {
   half: 20,
   own: 13,
 };
-/** After a mark changes, its defender takes part in no handover for this long. */
-export const MARK_COOLDOWN_MS = 1000;
+
 /** A defender closes on another player no faster than the remaining gap divided by this. */
 export const BRAKING_TIME_S = 0.25;

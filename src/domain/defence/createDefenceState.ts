@@ -19,6 +19,7 @@ export function createDefender(id: string, position: Point): Defender {
     canYield: true,
     isAtRest: true,
     target: position,
+    reversalCount: 0,
     markIndex: null,
     markLockedUntilMs: -Infinity,
     markEndTimesMs: new Map(),

@@ -17,8 +17,9 @@ import type {
 import {addScaled, getGoalDistance, getVelocity} from './vectors';
 
 const EXTRAPOLATION_S = 0.4;
-/** Marks anticipate a run without the ball further, so that they change before the runner is past. */
+/** Crossing runners are handed over before they cross. A higher value also swaps runners that stop short. */
 const LATERAL_LOOKAHEAD_S = 1;
+/** A free attacker that runs at the goal gets a marker before it is past the defence. */
 const GOALWARD_LOOKAHEAD_S = 1.8;
 const MARKING_POINT_OFFSET_M = 3;
 

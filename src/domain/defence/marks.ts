@@ -1,8 +1,9 @@
 import {getDistance} from 'src/domain/geometry/point';
-import {MARK_COOLDOWN_MS} from './constants';
 import type {AttackEstimate, AttackerEstimate, Defender} from './types';
 import {getGoalDistance} from './vectors';
 
+/** After a mark changes, its defender takes part in no handover for this long. */
+const MARK_COOLDOWN_MS = 1000;
 const GOAL_SIDE_MARGIN_M = 1;
 const RECOVERY_WEIGHT = 2;
 const GUARDED_RANGE_M = 4;

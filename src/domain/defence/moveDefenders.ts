@@ -17,6 +17,8 @@ const ARRIVAL_TIME_S = 0.2;
 const ACCELERATION_MPS2 = 20;
 const REST_SPEED_MPS = 0.15;
 const MAX_AVOIDANCE_PASS_COUNT = 4;
+/** After this many reversals the target counts as unreachable, and the defender stops oscillating. */
+const MAX_REVERSAL_COUNT = 3;
 
 /** Caps the speed, then the acceleration. */
 function limitVelocity(
@@ -55,10 +57,7 @@ function computeVelocity(
     }
     velocity = limitVelocity(defender, safeVelocity, topSpeedMps);
   }
-  // A defender stops for one tick before it turns back, which prevents jitter between two limits.
-  return getDotProduct(velocity, defender.velocity) < 0
-    ? ZERO_VECTOR
-    : velocity;
+  return velocity;
 }
 
 function isNegligible(velocity: Point): boolean {
@@ -71,11 +70,10 @@ function moveDefender(
   topSpeedMps: number,
 ): void {
   const limits = listSpeedLimits(defender, obstacles, topSpeedMps);
-  const arrivalVelocity = getVelocity(
-    defender.position,
-    defender.target,
-    ARRIVAL_TIME_S,
-  );
+  const arrivalVelocity =
+    defender.reversalCount >= MAX_REVERSAL_COUNT
+      ? ZERO_VECTOR
+      : getVelocity(defender.position, defender.target, ARRIVAL_TIME_S);
   const staysAtRest =
     defender.isAtRest &&
     isNegligible(arrivalVelocity) &&
@@ -84,12 +82,21 @@ function moveDefender(
     defender.velocity = ZERO_VECTOR;
     return;
   }
+  const nextVelocity = computeVelocity(
+    defender,
+    arrivalVelocity,
+    limits,
+    topSpeedMps,
+  );
+  if (getDotProduct(nextVelocity, defender.velocity) < 0) {
+    // A defender stops for one tick before it turns back.
+    defender.velocity = ZERO_VECTOR;
+    defender.isAtRest = false;
+    defender.reversalCount++;
+    return;
+  }
   const position = clampToCourt(
-    addScaled(
-      defender.position,
-      computeVelocity(defender, arrivalVelocity, limits, topSpeedMps),
-      TICK_S,
-    ),
+    addScaled(defender.position, nextVelocity, TICK_S),
   );
   const velocity = getVelocity(defender.position, position, TICK_S);
   defender.isAtRest = isNegligible(velocity) && isNegligible(defender.velocity);

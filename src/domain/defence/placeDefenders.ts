@@ -7,7 +7,7 @@ import {
 } from 'src/domain/presets/setPlays';
 import {assignSpareDefenders} from './assignMarks';
 import {computeTargets} from './computeTargets';
-import {BASE_SPEED_MPS, MARK_COOLDOWN_MS, TICK_MS} from './constants';
+import {BASE_SPEED_MPS, TICK_MS} from './constants';
 import {handOverMarks} from './handOverMarks';
 import {getMark} from './marks';
 import {moveDefenders} from './moveDefenders';
@@ -22,6 +22,7 @@ import {ZERO_VECTOR} from './vectors';
 
 const MAX_SETTLE_TICK_COUNT = 40;
 const SETTLE_START_MS = -MAX_SETTLE_TICK_COUNT * TICK_MS;
+const USER_MARK_LOCK_MS = 500;
 /** Wider than in play, or a holder that dribbles at once would overlap its marker before that reacts. */
 const START_PRESSURE_DISTANCE_M = 2.4;
 
@@ -40,7 +41,7 @@ function applyUserMarks(
     );
     if (defender && attackerIndex >= 0 && isFree) {
       defender.markIndex = attackerIndex;
-      defender.markLockedUntilMs = context.releaseMs + MARK_COOLDOWN_MS;
+      defender.markLockedUntilMs = context.releaseMs + USER_MARK_LOCK_MS;
     }
   }
 }
@@ -130,12 +131,15 @@ export function placeDefenders(flow: FlowContent, state: DefenceState): void {
     computeTargets(defenders, attack, settings, START_PRESSURE_DISTANCE_M);
     settleDefenders(state);
   } else {
-    const {ballPosition} = attack;
+    const {attackers, ballPosition} = attack;
+    const deepestAttackerY = Math.min(
+      ...attackers.map(({position}) => position.y),
+    );
     const shape = settings.setPieceShape ?? DEFAULT_SET_PIECE_SHAPE;
     assignShapeTargets(
       flow,
       defenders,
-      getShapePositions(flow.setPlay, shape, ballPosition),
+      getShapePositions(flow.setPlay, shape, ballPosition, deepestAttackerY),
     );
     exchangeTargetsForMarks(defenders, attack);
     settleDefenders(state, position =>
@@ -143,5 +147,4 @@ export function placeDefenders(flow: FlowContent, state: DefenceState): void {
     );
     assignRemainingMarks(defenders, attack);
   }
-  return defenders;
 }

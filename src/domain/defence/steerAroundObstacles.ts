@@ -1,15 +1,33 @@
 import {ATTACKED_GOAL_CENTER} from 'src/domain/court/court';
-import {offsetToward, type Point} from 'src/domain/geometry/point';
+import type {Point} from 'src/domain/geometry/point';
 import {getExcessSpeed, type SpeedLimit} from './speedLimits';
-import {addScaled, getDotProduct, getVelocity} from './vectors';
+import {
+  addScaled,
+  getDotProduct,
+  getGoalDistance,
+  getVelocity,
+} from './vectors';
 
 /** Of two similar ways round an obstacle, this bias selects the one on the goal side. */
-const GOAL_SIDE_BIAS_MPS = 2.5;
+const DETOUR_BIAS_MPS = 2.5;
+/** Within this distance of the goal the bias points up the court, so that nobody passes behind the goalkeeper. */
+const GOALKEEPER_ZONE_M = 3;
 /** Directions with a lower cosine are on opposite sides of a defender. */
 const OPPOSITE_COSINE = -0.7;
 
 function getTangent({direction}: SpeedLimit): Point {
   return {x: -direction.y, y: direction.x};
+}
+
+function getDetourBias(position: Point): Point {
+  const goalDistance = getGoalDistance(position);
+  return goalDistance < GOALKEEPER_ZONE_M
+    ? {x: 0, y: DETOUR_BIAS_MPS}
+    : getVelocity(
+        position,
+        ATTACKED_GOAL_CENTER,
+        goalDistance / DETOUR_BIAS_MPS,
+      );
 }
 
 /** Turns the excess closing speed sideways. */
@@ -23,11 +41,7 @@ function applyDetour(
     return velocity;
   }
   const tangent = getTangent(limit);
-  const bias = getVelocity(
-    position,
-    offsetToward(position, ATTACKED_GOAL_CENTER, GOAL_SIDE_BIAS_MPS),
-    1,
-  );
+  const bias = getDetourBias(position);
   const turnSign =
     getDotProduct(velocity, tangent) + getDotProduct(bias, tangent) >= 0
       ? 1

@@ -94,6 +94,8 @@ export interface Defender extends Obstacle {
   /** True after two consecutive ticks of negligible speed. One alone can be a change of direction. */
   isAtRest: boolean;
   target: Point;
+  /** How often the defender has turned back since `target` was computed. */
+  reversalCount: number;
   /** An index in DefenceContext.attackers. */
   markIndex: number | null;
   /** Until this time, the defender leaves its mark only for an unmarked holder. */

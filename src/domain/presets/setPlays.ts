@@ -1,6 +1,7 @@
 import {COURT_WIDTH_M, mirrorPosition} from 'src/domain/court/court';
 import type {Formation, SetPieceShape, SetPlay} from 'src/domain/flow/types';
 import {
+  clampNumber,
   getDistance,
   interpolatePoint,
   type Point,
@@ -19,6 +20,7 @@ const RESTART_DISTANCE_M = 5.05;
 const DEFAULT_KICK_IN_Y_M = 10;
 /** Keeps the shape on the court when the kick-in is near the far goal line. */
 const MAX_SHAPE_SHIFT_M = 26.5;
+const REAR_DEFENDER_DEPTH_M = 2;
 
 /** For a restart on the right side. The kicker comes first. */
 const ATTACK_COORDINATES: Record<Restart, readonly Coordinates[]> = {
@@ -75,12 +77,28 @@ function getPresetShape(restart: Restart, shape: SetPieceShape): Point[] {
   return SHAPE_COORDINATES[restart][shape].map(([x, y]) => ({x, y}));
 }
 
-/** Up the court the shape is translated. Toward the goal line it is interpolated to the corner's shape. */
-function getKickInShape(shape: SetPieceShape, ballY: number): Point[] {
+/**
+ * Up the court the shape is translated, except that its rearmost defender stays behind the deepest
+ * attacker. Toward the goal line it is interpolated to the corner's shape.
+ */
+function getKickInShape(
+  shape: SetPieceShape,
+  ballY: number,
+  deepestAttackerY: number,
+): Point[] {
   const positions = getPresetShape('kickin', shape);
   const shift = Math.min(ballY - DEFAULT_KICK_IN_Y_M, MAX_SHAPE_SHIFT_M);
   if (shift >= 0) {
-    return positions.map(({x, y}) => ({x, y: y + shift}));
+    const rearY = Math.min(...positions.map(({y}) => y));
+    const rearShift = clampNumber(
+      deepestAttackerY - REAR_DEFENDER_DEPTH_M - rearY,
+      0,
+      shift,
+    );
+    return positions.map(({x, y}) => ({
+      x,
+      y: y + (y === rearY ? rearShift : shift),
+    }));
   }
   return getPresetShape('corner', shape).map((cornerPosition, index) =>
     interpolatePoint(
@@ -96,10 +114,11 @@ export function getShapePositions(
   restart: Restart,
   shape: SetPieceShape,
   ballPosition: Point,
+  deepestAttackerY: number,
 ): Point[] {
   const positions =
     restart === 'kickin'
-      ? getKickInShape(shape, ballPosition.y)
+      ? getKickInShape(shape, ballPosition.y, deepestAttackerY)
       : getPresetShape(restart, shape);
   return isOnRightSide(ballPosition)
     ? positions
