@@ -35,7 +35,7 @@ test('Import a flow', async ({page, t, captureScreen}) => {
   await captureScreen('import-rejected');
 });
 
-test('Import a note', async ({page, t, captureScreen}) => {
+test('Import a note', async ({page, captureScreen}) => {
   const longText = 'Switch play and attack the far post. '.repeat(20);
   const longFields = {title: longText.slice(0, 60), description: longText};
   const notes = {

@@ -13,7 +13,7 @@ export const backup = {
     subtitle: 'A .ffl or .ffn file that someone sent you',
   },
   emptyLibrary: 'Nothing to back up yet. Make a flow first.',
-  failed: "Couldn't make the backup. Check that this device has free space.",
+  failed: "Couldn't back up. Check your free space.",
   tooLarge:
     'Your library is over the %{megabytes} MB backup limit. Share and delete some flows, then try again.',
   unreadable: {
