@@ -1,20 +1,21 @@
-import type {SqlConnection} from 'src/adapters/sqlite/connection';
+import type {SqlConnection, SqlExecutor} from 'src/adapters/sqlite/connection';
 
-/** Calls `beforeStatement` before each statement of a transaction, including its COMMIT. */
+/** Calls `beforeStatement` before each statement, including the COMMIT of a transaction. */
 export function interceptStatements(
   connection: SqlConnection,
   beforeStatement: () => void,
 ): SqlConnection {
+  const wrapExecutor = (executor: SqlExecutor): SqlExecutor => ({
+    execute: async (sql, parameters) => {
+      beforeStatement();
+      return executor.execute(sql, parameters);
+    },
+  });
   return {
-    execute: (sql, parameters) => connection.execute(sql, parameters),
+    ...wrapExecutor(connection),
     transaction: task =>
       connection.transaction(async executor => {
-        await task({
-          execute: async (sql, parameters) => {
-            beforeStatement();
-            return executor.execute(sql, parameters);
-          },
-        });
+        await task(wrapExecutor(executor));
         beforeStatement();
       }),
   };

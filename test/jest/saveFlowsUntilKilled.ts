@@ -21,6 +21,7 @@ async function saveFlowsUntilKilled(): Promise<void> {
     }),
   );
   await repositories.open();
+  statementIndex = 0;
   for (const flow of flows) {
     await repositories.flows.save(flow);
   }

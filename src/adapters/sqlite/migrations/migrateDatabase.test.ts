@@ -21,8 +21,8 @@ async function expectRollbackAtEachStatement(database, migrations) {
   const expectedDump = dumpDatabase(database);
   const beforeStatement = jest.fn();
   const connection = interceptStatements(database, beforeStatement);
-  // The user_version update and the COMMIT follow the migration's own statements.
-  const statementCount = migrations.at(-1).length + 2;
+  // The three additional statements read user_version, update it and commit.
+  const statementCount = migrations.at(-1).length + 3;
   for (let index = 0; index < statementCount; index++) {
     injectFailure(beforeStatement, index);
     await expect(migrateDatabase(connection, migrations)).rejects.toThrow(
