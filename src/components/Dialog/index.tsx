@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Modal, ScrollView, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -23,9 +24,12 @@ export function Dialog({
   onCancel,
 }: Props): ReactElement {
   const t = useTranslation();
+  // A modal is drawn above every scene, so it hides while another scene, such as Import, is on top.
+  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

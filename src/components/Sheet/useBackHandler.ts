@@ -1,19 +1,21 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** While `isEnabled`, the Android back button calls `onBack` instead of leaving the scene. */
+/** While `isEnabled` on the top scene, the Android back button calls `onBack` instead of leaving the scene. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useIsFocused() && isEnabled;
   const handleBack = useEffectEvent(() => {
     onBack();
     return true;
   });
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isActive || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBack(),
     );
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }
