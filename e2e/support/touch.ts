@@ -8,6 +8,8 @@ import {
 import type {Point} from 'src/domain/geometry/point';
 
 const STEP_LENGTH_PX = 12;
+/** Chromium treats a release in motion as a fling, and spends the next tap on stopping it. */
+const REST_BEFORE_RELEASE_MS = 100;
 
 export async function getBox(locator: Locator): Promise<Point & Size> {
   const box = await locator.boundingBox();
@@ -38,6 +40,7 @@ export async function dragFingers(page: Page, ...paths: Path[]): Promise<void> {
       touchPoints,
     });
   }
+  await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
