@@ -39,7 +39,7 @@ export const notes = {
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
     remove: 'Remove from note',
-    openFlow: 'Open the board',
+    openFlow: 'Open board',
     play: 'Play from here',
   },
   invalidForm: {

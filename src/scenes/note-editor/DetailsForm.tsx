@@ -52,6 +52,7 @@ export function DetailsForm({
         label={t('common.title')}
         value={details.title}
         error={titleError}
+        autoFocus={note.entries.length === 0}
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={title => changeDetails({title})}

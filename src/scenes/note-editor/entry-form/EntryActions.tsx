@@ -25,30 +25,28 @@ export function EntryActions({
   const t = useTranslation();
   const {id, index, flow} = entry;
   return (
-    <>
-      <View style={styles.links}>
-        {flow && (
-          <Chip
-            variant="control"
-            icon="strategy"
-            iconColor="gold"
-            label={t('notes.entry.openFlow')}
-            isDisabled={!isValid}
-            onPress={() => viewModel.openFlow(flow.id)}
-            style={styles.link}
-          />
-        )}
+    <View style={styles.actions}>
+      {flow && (
         <Chip
           variant="control"
-          icon="play"
+          icon="strategy"
           iconColor="gold"
-          label={t('notes.entry.play')}
+          label={t('notes.entry.openFlow')}
           isDisabled={!isValid}
-          onPress={() => viewModel.openPresenter(index)}
+          onPress={() => viewModel.openFlow(flow.id)}
           style={styles.link}
         />
-      </View>
-      <View style={styles.row}>
+      )}
+      <Chip
+        variant="control"
+        icon="play"
+        iconColor="gold"
+        label={t('notes.entry.play')}
+        isDisabled={!isValid}
+        onPress={() => viewModel.openPresenter(index)}
+        style={styles.link}
+      />
+      <View style={[styles.row, styles.editButtons]}>
         <IconButton
           variant="control"
           icon="trash-can-outline"
@@ -69,8 +67,12 @@ export function EntryActions({
           isDisabled={index === viewModel.entries.length - 1}
           onPress={() => viewModel.moveEntry(id, index + 1)}
         />
-        <Button label={t('common.done')} onPress={onDone} style={styles.fill} />
+        <Button
+          label={t('common.done')}
+          onPress={onDone}
+          style={styles.doneButton}
+        />
       </View>
-    </>
+    </View>
   );
 }

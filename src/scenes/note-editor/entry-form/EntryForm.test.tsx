@@ -57,16 +57,14 @@ describe('fields', () => {
     expect((await readStoredEntry()).minutes).toBe(15);
   });
 
-  test.each([
-    'Previous entry',
-    'Next entry',
-    'Open the board',
-    'Play from here',
-  ])('"%s" is disabled while a field is invalid', async label => {
-    await openSecondEntry();
-    await fillField('Description', 'a'.repeat(1001));
-    expect(screen.getByLabelText(label)).toBeDisabled();
-  });
+  test.each(['Previous entry', 'Next entry', 'Open board', 'Play from here'])(
+    '"%s" is disabled while a field is invalid',
+    async label => {
+      await openSecondEntry();
+      await fillField('Description', 'a'.repeat(1001));
+      expect(screen.getByLabelText(label)).toBeDisabled();
+    },
+  );
 });
 
 describe('actions', () => {
@@ -119,9 +117,9 @@ describe('actions', () => {
     });
   });
 
-  test('"Open the board" opens the flow of the entry', async () => {
+  test('"Open board" opens the flow of the entry', async () => {
     const {navigation} = await openSecondEntry();
-    await pressControl('Open the board');
+    await pressControl('Open board');
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'Board',
       params: {flowId: 'paralela'},
@@ -130,7 +128,7 @@ describe('actions', () => {
 
   test('an edit on the Board shows on return', async () => {
     const {navigation, store} = await openSecondEntry();
-    await pressControl('Open the board');
+    await pressControl('Open board');
     act(() => {
       store.dispatch(
         flowDrafted(buildFlow({id: 'paralela', title: 'Diagonal'})),

@@ -1,4 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
+import {ColumnGrid} from 'src/components/ColumnGrid';
 import {TextField} from 'src/components/TextField';
 import type {ResolvedEntry} from 'src/features/notes/resolveEntries';
 import {useTranslation} from 'src/i18n';
@@ -35,20 +36,22 @@ export function EntryForm({
         isDisabled={!isValid}
         onOpen={entryId => viewModel.openOverlay({type: 'entry', entryId})}
       />
-      <TextField
-        label={t('common.title')}
-        placeholder={entry.defaultTitle}
-        value={texts.title}
-        error={errors.title}
-        autoFocus={entry.flowId === null && entry.title === ''}
-        returnKeyType="done"
-        onChangeText={title => changeTexts({title})}
-      />
-      <MinutesField
-        text={texts.minutes}
-        error={errors.minutes}
-        onChange={minutes => changeTexts({minutes})}
-      />
+      <ColumnGrid>
+        <TextField
+          label={t('common.title')}
+          placeholder={entry.defaultTitle}
+          value={texts.title}
+          error={errors.title}
+          autoFocus={entry.flowId === null && entry.title === ''}
+          returnKeyType="done"
+          onChangeText={title => changeTexts({title})}
+        />
+        <MinutesField
+          text={texts.minutes}
+          error={errors.minutes}
+          onChange={minutes => changeTexts({minutes})}
+        />
+      </ColumnGrid>
       <TextField
         label={t('notes.description')}
         placeholder={t('notes.entry.descriptionHint')}

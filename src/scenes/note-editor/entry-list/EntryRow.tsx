@@ -27,11 +27,13 @@ export interface EntryRowCallbacks {
 interface Props extends EntryRowCallbacks {
   readonly entry: ResolvedEntry;
   readonly entryCount: number;
+  readonly isDragged: boolean;
 }
 
 export function EntryRow({
   entry,
   entryCount,
+  isDragged,
   onOpen,
   onMove,
   onRemove,
@@ -60,7 +62,7 @@ export function EntryRow({
   }
 
   return (
-    <Card testID="note-entry" style={styles.row}>
+    <Card testID="note-entry" isSelected={isDragged} style={styles.row}>
       <Sortable.Handle style={styles.handle}>
         <View testID="drag-handle" style={styles.handleIcon}>
           <Icon name="drag-vertical" color="textSecondary" />

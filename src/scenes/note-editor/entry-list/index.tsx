@@ -11,6 +11,9 @@ import {sizes, spacing} from 'src/theme';
 import {EntryRow, type EntryRowCallbacks} from './EntryRow';
 import {styles} from './styles';
 
+/** How far a drag scrolls past the last row. It reveals the buttons below the list in full. */
+const MAX_OVERSCROLL = sizes.button + 2 * spacing.xs;
+
 interface Props extends EntryRowCallbacks {
   readonly entries: ResolvedEntry[];
   /** The enclosing scroll view, which scrolls when a drag nears its edge. */
@@ -23,6 +26,7 @@ export function EntryList({
   ...callbacks
 }: Props): ReactElement {
   const t = useTranslation();
+  const [draggedEntryId, setDraggedEntryId] = useState<string | null>(null);
   // With Gesture Handler 2 on iOS, drags stop working once a screen is re-attached, unless the grid remounts.
   const [refocusCount, setRefocusCount] = useState(0);
   useRefocusListener(() => setRefocusCount(count => count + 1));
@@ -45,7 +49,12 @@ export function EntryList({
       key={refocusCount}
       data={entries}
       renderItem={({item}) => (
-        <EntryRow entry={item} entryCount={entries.length} {...callbacks} />
+        <EntryRow
+          entry={item}
+          entryCount={entries.length}
+          isDragged={item.id === draggedEntryId}
+          {...callbacks}
+        />
       )}
       rowGap={spacing.xs}
       customHandle
@@ -57,7 +66,10 @@ export function EntryList({
       itemEntering={null}
       itemExiting={null}
       scrollableRef={scrollRef}
+      autoScrollMaxOverscroll={MAX_OVERSCROLL}
+      onDragStart={({key}) => setDraggedEntryId(key)}
       onDragEnd={({key, fromIndex, toIndex}) => {
+        setDraggedEntryId(null);
         if (fromIndex !== toIndex) {
           callbacks.onMove(key, toIndex);
         }

@@ -24,7 +24,8 @@ export function FlowOptions({
 }: Props): ReactElement {
   const t = useTranslation();
   const {columnCount} = useWindowLayout();
-  const {list, searchText, selectedFlows, isAtLimit} = viewModel;
+  const {list, selectedFlows, isAtLimit} = viewModel;
+  const {searchText} = list.loadedQuery;
 
   if (list.status === 'loading') {
     return <LoadingState />;
@@ -54,7 +55,8 @@ export function FlowOptions({
   }
   return (
     <FlatList
-      key={columnCount}
+      // Remounting applies a new column count, and starts new results at the top.
+      key={`${columnCount}:${searchText}`}
       testID="flow-options"
       data={list.items}
       numColumns={columnCount}

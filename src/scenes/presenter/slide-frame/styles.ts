@@ -4,7 +4,7 @@ import {colors, radii, sizes, spacing} from 'src/theme';
 export const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xxs},
   captionColumn: {flex: 1, paddingRight: spacing.sm},
-  controlsColumn: {width: 360},
+  controlsColumn: {width: 360, alignSelf: 'flex-end'},
   compactControlsColumn: {width: '55%', minWidth: 310},
   progress: {flex: 1, gap: 6, paddingHorizontal: spacing.xxs},
   segments: {flexDirection: 'row', gap: 2},
