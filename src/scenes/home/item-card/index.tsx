@@ -1,7 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'src/components/Card';
-import {CourtThumbnail} from 'src/components/CourtThumbnail';
 import {Icon} from 'src/components/Icon';
 import {IconButton} from 'src/components/IconButton';
 import {Text} from 'src/components/Text';
@@ -11,6 +10,7 @@ import {useLocalization} from 'src/i18n';
 import {formatFlowSummary} from 'src/i18n/flowLabels';
 import {formatRelativeTime} from 'src/i18n/formatters';
 import type {Translate} from 'src/i18n/types';
+import {FlowThumbnail} from './FlowThumbnail';
 import {ItemBadges} from './ItemBadges';
 import {NoteThumbnail} from './NoteThumbnail';
 import {styles} from './styles';
@@ -57,7 +57,7 @@ export const ItemCard = memo(function ItemCardView({
         {isNote(item) ? (
           <NoteThumbnail note={item} size={thumbnailSize} />
         ) : (
-          <CourtThumbnail flow={item} size={thumbnailSize} />
+          <FlowThumbnail flow={item} size={thumbnailSize} />
         )}
         <View style={styles.texts}>
           <Text testID="item-title" variant="subheading" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii, spacing} from 'src/theme';
+import {colors, courtColors, radii, spacing} from 'src/theme';
 
 export const styles = StyleSheet.create({
   card: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: 0},
@@ -38,6 +38,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.control,
   },
+  courtTile: {backgroundColor: courtColors.floor},
   warningTile: {backgroundColor: colors.warningSurface},
   ring: {position: 'absolute', pointerEvents: 'none'},
   minutesUnit: {marginTop: -spacing.xxs},
