@@ -1,0 +1,40 @@
+import {MAX_BACKUP_FILE_BYTES} from 'src/domain/limits';
+import type {IncomingFile, IncomingFiles} from 'src/services/IncomingFiles';
+import type {FileContent, Spec} from './specs/NativeIncomingFiles';
+
+function toIncomingFile({byteCount, text}: FileContent): IncomingFile {
+  if (byteCount > MAX_BACKUP_FILE_BYTES) {
+    return {status: 'tooLarge'};
+  }
+  return text === undefined
+    ? {status: 'unreadable'}
+    : {status: 'read', text, byteCount};
+}
+
+/** `pickFileUris` opens the system file picker and resolves to an empty array if the user cancels. */
+export function createIncomingFiles(
+  nativeFiles: Spec,
+  pickFileUris: () => Promise<string[]>,
+): IncomingFiles {
+  return {
+    async takePendingFiles() {
+      const contents = await nativeFiles.takePendingFiles(
+        MAX_BACKUP_FILE_BYTES,
+      );
+      return contents.map(toIncomingFile);
+    },
+    subscribe(listener) {
+      const subscription = nativeFiles.onFileQueued(listener);
+      return () => subscription.remove();
+    },
+    async pickFile() {
+      const [uri] = await pickFileUris();
+      if (!uri) {
+        return null;
+      }
+      return toIncomingFile(
+        await nativeFiles.readPickedFile(uri, MAX_BACKUP_FILE_BYTES),
+      );
+    },
+  };
+}
