@@ -47,7 +47,7 @@ export interface VideoSegment {
   readonly endFrameIndex: number;
   /** Opaque and beneath the pieces: the court and the paths. */
   readonly background: VideoImage;
-  /** Above the pieces: the header, and the annotations if the action has any. */
+  /** Above the pieces: the header and the annotations. */
   readonly foreground: VideoImage;
 }
 
