@@ -40,7 +40,9 @@ test('the preview moves the ball without a tap', async ({page}) => {
   await expect.poll(() => ball.boundingBox()).not.toEqual(initialBox);
 });
 
-test('a note picked in Settings is listed on the Notes tab', async ({page}) => {
+test('a note picked in Settings opens Home on the Notes tab', async ({
+  page,
+}) => {
   await openApp(page);
   await tapButton(page, 'Settings');
   await pickFile(
@@ -48,7 +50,6 @@ test('a note picked in Settings is listed on the Notes tab', async ({page}) => {
     getFixturePath('practice-plan.ffn'),
   );
   await tapButton(page, 'Import');
-  await getVisibleText(page, 'Notes').tap();
   await expect(getVisibleText(page, 'Thursday practice')).toBeVisible();
 });
 

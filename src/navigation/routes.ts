@@ -4,10 +4,12 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {FlowKind} from 'src/domain/flow/types';
+import type {LibraryItemKind} from 'src/domain/library/types';
 import type {IncomingFile} from 'src/services/IncomingFiles';
 
 export type RootRoutes = {
-  Home: undefined;
+  /** A new `revealId` shows the tab of `kind` with its filters cleared. */
+  Home: {readonly kind: LibraryItemKind; readonly revealId: string} | undefined;
   Tutorial: undefined;
   NewFlow: {readonly folderId: string | null} | undefined;
   Samples: {readonly kind: FlowKind; readonly folderId?: string | null};

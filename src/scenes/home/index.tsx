@@ -7,15 +7,20 @@ import {
 } from 'src/domain/library/types';
 import {AdSlot} from 'src/features/purchases/AdSlot';
 import {useTranslation} from 'src/i18n';
+import type {SceneProps} from 'src/navigation/routes';
 import {useWindowLayout} from 'src/theme/useWindowLayout';
 import {HomeHeader} from './header';
 import {LibraryTab} from './LibraryTab';
 import {styles} from './styles';
 
-export function HomeScene(): ReactElement {
+function Library({
+  initialKind,
+}: {
+  readonly initialKind: LibraryItemKind;
+}): ReactElement {
   const t = useTranslation();
   const isWide = useWindowLayout().columnCount > 1;
-  const [kind, setKind] = useState<LibraryItemKind>('flow');
+  const [kind, setKind] = useState(initialKind);
   const tabs = (
     <SegmentedControl
       label={t('home.library')}
@@ -33,5 +38,11 @@ export function HomeScene(): ReactElement {
       <LibraryTab key={kind} kind={kind} />
       <AdSlot />
     </Screen>
+  );
+}
+
+export function HomeScene({route: {params}}: SceneProps<'Home'>): ReactElement {
+  return (
+    <Library key={params?.revealId} initialKind={params?.kind ?? 'flow'} />
   );
 }

@@ -1,6 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useToast} from 'src/components/Toast';
+import {createId} from 'src/domain/createId';
+import type {LibraryItemKind} from 'src/domain/library/types';
 import {useAppNavigation, type AppNavigation} from 'src/navigation/routes';
 
 type SubmissionStatus = 'idle' | 'pending' | 'failed' | 'succeeded';
@@ -13,21 +15,22 @@ export interface Submission {
 }
 
 /** Returns to Home, unless that would discard the tutorial or another file that awaits a decision. */
-function leaveScene(navigation: AppNavigation): void {
+function leaveScene(navigation: AppNavigation, kind: LibraryItemKind): void {
   const coveredRoutes = navigation.getState().routes.slice(0, -1);
   if (
     coveredRoutes.some(({name}) => name === 'Tutorial' || name === 'Import')
   ) {
     navigation.goBack();
   } else {
-    navigation.popTo('Home');
+    navigation.popTo('Home', {kind, revealId: createId()});
   }
 }
 
-/** Runs `write` until it succeeds once, then shows `successMessage` and leaves the scene. */
+/** Runs `write` until it succeeds once, then shows `successMessage` and leaves for Home's tab of `kind`. */
 export function useSubmission(
   write: () => Promise<void>,
   successMessage: string,
+  kind: LibraryItemKind,
 ): Submission {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
@@ -39,9 +42,9 @@ export function useSubmission(
   // Another file can cover the scene during the write, so leaving waits for focus.
   useEffect(() => {
     if (status === 'succeeded' && isFocused) {
-      leaveScene(navigation);
+      leaveScene(navigation, kind);
     }
-  }, [status, isFocused, navigation]);
+  }, [status, isFocused, navigation, kind]);
 
   async function submitWrite(): Promise<void> {
     if (isLockedRef.current) {

@@ -29,6 +29,7 @@ export function useRestorePreviewViewModel(
     submission: useSubmission(
       () => dispatch(restoreBackup(backup)),
       t('backup.preview.restored'),
+      'flow',
     ),
   };
 }

@@ -41,6 +41,7 @@ export function useSharePreviewViewModel(
   const submission = useSubmission(
     () => dispatch(importShareFile(file)),
     t(isFlowFile ? 'importing.flowImported' : 'importing.noteImported'),
+    isFlowFile ? 'flow' : 'note',
   );
   return {
     item: isFlowFile ? flows[0] : notes[0],
