@@ -55,3 +55,13 @@ test('a zoomed view cannot be panned off the court', () => {
   });
   expect(isPositionVisible(layout, {x: 3, y: 3})).toBe(true);
 });
+
+test('a view that has room for the whole court centres it', () => {
+  const layout = computeCourtLayout({
+    width: 820,
+    height: 310,
+    viewRange: 'half',
+    isRotated: true,
+  });
+  expect(toViewPoint(layout, {x: 10, y: 20}).x).toBeCloseTo(410);
+});

@@ -71,6 +71,11 @@ export function computeCourtLayout(options: CourtLayoutOptions): CourtLayout {
     alongPt / (endY - startY),
   );
   const pointsPerMetre = fittedScale * (zoom?.factor ?? 1);
+  const showsWholeLength =
+    alongPt / fittedScale >= COURT_LENGTH_M + 2 * END_MARGIN_M;
+  const fittedCenterY = showsWholeLength
+    ? COURT_LENGTH_M / 2
+    : (startY + endY) / 2;
   const center = zoom
     ? {
         x: clampCenter(
@@ -86,7 +91,7 @@ export function computeCourtLayout(options: CourtLayoutOptions): CourtLayout {
           2 * END_MARGIN_M,
         ),
       }
-    : {x: COURT_WIDTH_M / 2, y: (startY + endY) / 2};
+    : {x: COURT_WIDTH_M / 2, y: fittedCenterY};
   const origin = isRotated
     ? {
         x: width / 2 + center.y * pointsPerMetre,

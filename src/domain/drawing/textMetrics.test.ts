@@ -14,3 +14,11 @@ test('text with no spaces wraps between characters', () => {
 test('line breaks are kept', () => {
   expect(wrapText('one\r\n\ntwo', 10, 500)).toEqual(['one', '', 'two']);
 });
+
+test('a line does not start with a Japanese full stop', () => {
+  expect(wrapText('あいうえ。', 10, 40)).toEqual(['あいう', 'え。']);
+});
+
+test('a flag is not split across lines', () => {
+  expect(wrapText('あい🇧🇷', 10, 35)).toEqual(['あい', '🇧🇷']);
+});

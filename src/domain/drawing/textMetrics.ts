@@ -4,6 +4,10 @@ const UPPERCASE_CHARACTERS = /[A-Z]/;
 /** CJK, emoji and other full-width characters start around here. */
 const FIRST_FULL_WIDTH_CODE_POINT = 0x2190;
 
+/** A flag, or a character with the marks, joined emoji and Japanese closing punctuation that follow it. */
+const UNBREAKABLE_SEQUENCE =
+  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\u200d.|[\u0300-\u036f]|\ufe0f|[\u{1f3fb}-\u{1f3ff}]|[、。」）！？ー])*/gu;
+
 /** Returns the approximate advance of a character in bold Nunito, in ems. */
 function estimateAdvance(character: string): number {
   if ((character.codePointAt(0) ?? 0) >= FIRST_FULL_WIDTH_CODE_POINT) {
@@ -37,9 +41,13 @@ export function wrapText(
   const fitsLine = (line: string): boolean =>
     estimateTextWidth(line.trimEnd(), fontSize) <= maxWidth;
   return text.split(/\r?\n/).flatMap(paragraph => {
-    const tokens = (paragraph.match(/\S+\s*/g) ?? []).flatMap(word =>
-      fitsLine(word) ? [word] : Array.from(word),
-    );
+    const tokens = (paragraph.match(/\S+\s*/g) ?? [])
+      .flatMap(word =>
+        fitsLine(word) ? [word] : (word.match(UNBREAKABLE_SEQUENCE) ?? []),
+      )
+      .flatMap(sequence =>
+        fitsLine(sequence) ? [sequence] : Array.from(sequence),
+      );
     const lines = [''];
     for (const token of tokens) {
       const line = lines[lines.length - 1];

@@ -7,6 +7,7 @@ import {
   RUN_SPEED_MPS,
   getTravelTimeMs,
 } from './constants';
+import {createTimedAction} from './createTimedAction';
 import {buildRoute, getTargetId} from './routes';
 import {getPlayerReadyMs} from './scheduleMovement';
 import {giveBall, recordTouch, type TimelineState} from './state';
@@ -78,15 +79,7 @@ function scheduleFlight(
     route,
     action,
   });
-  return {
-    action,
-    computedStartMs: startMs,
-    computedEndMs: endMs,
-    motionStartMs: startMs,
-    route,
-    receiverRoute: null,
-    ballId,
-  };
+  return createTimedAction({action, route, ballId}, startMs, endMs);
 }
 
 export interface ReceiverRun {

@@ -7,6 +7,7 @@ import {
 import type {FlowAction} from 'src/domain/flow/types';
 import {getLastPoint, getPathLength} from 'src/domain/geometry/path';
 import {DRIBBLE_SPEED_MPS, RUN_SPEED_MPS, getTravelTimeMs} from './constants';
+import {createTimedAction} from './createTimedAction';
 import {buildRoute} from './routes';
 import {giveBall, type TimelineState} from './state';
 import {appendRoute, getTrackEnd, getTrackEndMs} from './track';
@@ -65,13 +66,5 @@ export function scheduleMovement(
   if (ballId === null) {
     collectLooseBall(state, action, endMs);
   }
-  return {
-    action,
-    computedStartMs: startMs,
-    computedEndMs: endMs,
-    motionStartMs: startMs,
-    route,
-    receiverRoute: null,
-    ballId,
-  };
+  return createTimedAction({action, route, ballId}, startMs, endMs);
 }

@@ -2,6 +2,7 @@ import {getActingPlayers, getPiece} from 'src/domain/flow/pieces';
 import type {FlowAction, Piece, TeamColor} from 'src/domain/flow/types';
 import {findMinimum, getDistance} from 'src/domain/geometry/point';
 import {WIN_BALL_DURATION_MS} from './constants';
+import {createTimedAction} from './createTimedAction';
 import {getTeamAt} from './possession';
 import {getTargetId} from './routes';
 import {giveBall, recordTouch, type TimelineState} from './state';
@@ -127,13 +128,5 @@ export function scheduleWinBall(
   });
   recordTouch(state, loserId, startMs);
   giveBall(state, ballId, action.actorId, endMs);
-  return {
-    action,
-    computedStartMs: startMs,
-    computedEndMs: endMs,
-    motionStartMs: startMs,
-    route,
-    receiverRoute: null,
-    ballId,
-  };
+  return createTimedAction({action, route, ballId}, startMs, endMs);
 }
