@@ -3,6 +3,7 @@ import {test as baseTest} from 'e2e/support/test';
 import {createLocalization} from 'src/i18n';
 import {resolveLanguage} from 'src/i18n/languages';
 import type {Translate} from 'src/i18n/types';
+import {findClippedTexts} from './findClippedTexts';
 
 /** Longer than a sheet's opening animation. */
 const SETTLE_MS = 600;
@@ -19,6 +20,12 @@ export const test = baseTest.extend<Fixtures>({
   captureScreen: ({page}, provide, {project}) =>
     provide(async name => {
       await page.waitForTimeout(SETTLE_MS);
+      // A user's long title may be shortened on purpose, so these are listed for review and fail nothing.
+      for (const text of await findClippedTexts(page)) {
+        console.log(
+          `clipped in ${project.name}/${name}: ${JSON.stringify(text)}`,
+        );
+      }
       await page.screenshot({
         path: path.join(
           __dirname,

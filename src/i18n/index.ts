@@ -10,9 +10,20 @@ export interface Localization {
   readonly dateLocale: Locale;
 }
 
+/** Replaces in one pass. i18n-js replaces one by one, which also rewrites placeholders inside a user's text. */
+function fillPlaceholders(
+  message: string,
+  values: Record<string, unknown>,
+): string {
+  return message.replace(/%\{(\w+)\}/g, (_, name: string) =>
+    String(values[name]),
+  );
+}
+
 export function createLocalization(languageCode: LanguageCode): Localization {
   const {translations, dateLocale} = LANGUAGES[languageCode];
   const i18n = new I18n({[languageCode]: translations}, {locale: languageCode});
+  i18n.interpolate = (_, message, values) => fillPlaceholders(message, values);
   return {
     languageCode,
     dateLocale,

@@ -1,6 +1,12 @@
 import type {Locale} from 'date-fns';
 import {enGB} from 'date-fns/locale/en-GB';
+import {es as spanishDates} from 'date-fns/locale/es';
+import {ja as japaneseDates} from 'date-fns/locale/ja';
+import {ptBR} from 'date-fns/locale/pt-BR';
 import {en} from './en';
+import {es} from './es';
+import {ja} from './ja';
+import {pt} from './pt';
 import type {Translations} from './types';
 
 interface LanguageDefinition {
@@ -12,6 +18,9 @@ interface LanguageDefinition {
 
 export const LANGUAGES = {
   en: {name: 'English', translations: en, dateLocale: enGB},
+  ja: {name: '日本語', translations: ja, dateLocale: japaneseDates},
+  es: {name: 'Español', translations: es, dateLocale: spanishDates},
+  pt: {name: 'Português (Brasil)', translations: pt, dateLocale: ptBR},
 } satisfies Record<string, LanguageDefinition>;
 
 export type LanguageCode = keyof typeof LANGUAGES;

@@ -10,9 +10,9 @@ jest.mock('react-native-worklets', () =>
 
 setUpTests();
 
-// @gorhom/bottom-sheet triggers these warnings on every render under the test renderer.
-const SHEET_LIBRARY_WARNINGS =
-  /Dependencies should only be used on the web|find the scrollable node handle/;
+// @gorhom/bottom-sheet and react-native-sortables trigger these on every render under the test renderer.
+const LIBRARY_WARNINGS =
+  /Dependencies should only be used on the web|find the scrollable node handle|not initialized in useScrollOffset/;
 const printWarning = console.warn;
 console.warn = (...values) =>
-  SHEET_LIBRARY_WARNINGS.test(String(values[0])) || printWarning(...values);
+  LIBRARY_WARNINGS.test(String(values[0])) || printWarning(...values);

@@ -1,13 +1,11 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
-import {Button} from 'src/components/Button';
+import {useRef, useState, type ReactElement} from 'react';
+import {FormButtons} from 'src/components/FormButtons';
 import {TextField} from 'src/components/TextField';
 import {
   validateLength,
   validateRequiredText,
 } from 'src/components/TextField/validateText';
 import {useTranslation} from 'src/i18n';
-import {styles} from './styles';
 
 export interface PromptFormProps {
   readonly label: string;
@@ -20,10 +18,6 @@ export interface PromptFormProps {
   readonly onClose: () => void;
 }
 
-interface Props extends PromptFormProps {
-  readonly onDirtyChange: (isDirty: boolean) => void;
-}
-
 export function PromptForm({
   label,
   initialText = '',
@@ -31,15 +25,12 @@ export function PromptForm({
   validate,
   onSubmit,
   onClose,
-  onDirtyChange,
-}: Props): ReactElement {
+}: PromptFormProps): ReactElement {
   const t = useTranslation();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const isSubmittedRef = useRef(false);
   const isDirty = text !== initialText;
-
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -78,19 +69,7 @@ export function PromptForm({
         onChangeText={changeText}
         onSubmitEditing={submitText}
       />
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={styles.button}
-        />
-        <Button
-          label={t('common.save')}
-          onPress={submitText}
-          style={styles.button}
-        />
-      </View>
+      <FormButtons isDirty={isDirty} onClose={onClose} onSubmit={submitText} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Sheet} from 'src/components/Sheet';
 import {PromptForm, type PromptFormProps} from './PromptForm';
 
@@ -13,14 +13,9 @@ export function PromptSheet({
   title,
   ...formProps
 }: Props): ReactElement {
-  const [isDirty, setIsDirty] = useState(false);
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={formProps.onClose}
-      title={title}
-      isDismissible={!isDirty}>
-      <PromptForm {...formProps} onDirtyChange={setIsDirty} />
+    <Sheet isOpen={isOpen} onClose={formProps.onClose} title={title}>
+      <PromptForm {...formProps} />
     </Sheet>
   );
 }

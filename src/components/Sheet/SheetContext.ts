@@ -1,4 +1,10 @@
 import {createContext} from 'react';
 
-/** The state of the enclosing sheet, or null outside any sheet. */
-export const SheetContext = createContext<'opening' | 'open' | null>(null);
+interface SheetState {
+  /** False while the sheet is still rising. */
+  readonly hasOpened: boolean;
+  readonly setIsFormDirty: (isDirty: boolean) => void;
+}
+
+/** The enclosing sheet, or null outside any sheet. */
+export const SheetContext = createContext<SheetState | null>(null);

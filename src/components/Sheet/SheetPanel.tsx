@@ -22,6 +22,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Dialog} from 'src/components/Dialog';
 import {Text} from 'src/components/Text';
 import {useTranslation} from 'src/i18n';
 import {sizes, spacing} from 'src/theme';
@@ -46,7 +47,7 @@ export interface SheetProps {
   readonly dockedWidth?: number;
   /** Turn off for content with its own drags, such as sliders. The handle still closes the sheet. */
   readonly isContentDraggable?: boolean;
-  /** Turn off while a form holds typed text, so that a stray touch cannot discard it. */
+  /** Turn off to stop the backdrop and a downward drag from closing the sheet. */
   readonly isDismissible?: boolean;
   readonly children: ReactNode;
 }
@@ -68,6 +69,12 @@ export function SheetPanel({
   // The backdrop closes the sheet only once it is up, so that the second tap of a double tap is ignored.
   const [hasOpened, setHasOpened] = useState(false);
   const handleChange = useCallback(() => setHasOpened(true), []);
+  const [isFormDirty, setIsFormDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const sheetState = useMemo(() => ({hasOpened, setIsFormDirty}), [hasOpened]);
+  const requestClose = isFormDirty
+    ? (): void => setIsConfirmingDiscard(true)
+    : onClose;
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: animatedIndex.get() + 1,
@@ -86,7 +93,7 @@ export function SheetPanel({
           marginRight: insets.right,
         };
 
-  useBackHandler(isOpen, onClose);
+  useBackHandler(isOpen, requestClose);
   useEffect(() => {
     if (!isOpen) {
       sheetRef.current?.forceClose();
@@ -97,7 +104,7 @@ export function SheetPanel({
     <View
       aria-modal={isModal && isOpen}
       aria-hidden={!isOpen}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={requestClose}
       style={styles.container}>
       {isModal && (
         <Animated.View
@@ -110,7 +117,7 @@ export function SheetPanel({
             <Pressable
               role="button"
               aria-label={t('common.close')}
-              onPress={isDismissible ? onClose : Keyboard.dismiss}
+              onPress={isDismissible ? requestClose : Keyboard.dismiss}
               style={styles.backdropButton}
             />
           )}
@@ -127,7 +134,7 @@ export function SheetPanel({
         enableDynamicSizing={isModal}
         maxDynamicContentSize={(height - insets.top) * MAX_HEIGHT_RATIO}
         topInset={insets.top}
-        enablePanDownToClose={isDismissible}
+        enablePanDownToClose={isDismissible && !isFormDirty}
         enableContentPanningGesture={isContentDraggable}
         keyboardBlurBehavior="restore"
         onChange={handleChange}
@@ -148,12 +155,19 @@ export function SheetPanel({
                 {title}
               </Text>
             )}
-            <SheetContext value={hasOpened ? 'open' : 'opening'}>
-              {children}
-            </SheetContext>
+            <SheetContext value={sheetState}>{children}</SheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {isOpen && isConfirmingDiscard && (
+        <Dialog
+          title={t('common.discard.title')}
+          message={t('common.discard.message')}
+          confirmLabel={t('common.discard.confirm')}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </View>
   );
 }

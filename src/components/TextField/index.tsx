@@ -47,7 +47,7 @@ export function TextField({
   const Input = sheetState ? BottomSheetTextInput : TextInput;
   const inputRef = useRef<Pick<TextInput, 'focus'> | null | undefined>(null);
   // A keyboard that rises while a sheet is still opening leaves the sheet misplaced.
-  const shouldFocus = autoFocus && sheetState !== 'opening';
+  const shouldFocus = autoFocus && (sheetState?.hasOpened ?? true);
 
   useEffect(() => {
     if (shouldFocus) {

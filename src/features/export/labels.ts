@@ -59,6 +59,6 @@ export function formatStepCaption(
 
 /** Returns a summary such as "3 entries · 30 min". */
 export function formatNoteSummary(t: Translate, note: Note): string {
-  const entryCount = t('sharing.entryCount', {count: note.entries.length});
+  const entryCount = t('notes.entryCount', {count: note.entries.length});
   return `${entryCount} · ${t('notes.minutes', {minutes: getTotalMinutes(note)})}`;
 }

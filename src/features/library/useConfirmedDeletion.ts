@@ -20,7 +20,7 @@ export function useConfirmedDeletion<Target>(
 
   function confirmDeletion(): void {
     if (target !== null) {
-      deleteTarget(target).catch(() => showToast(t('team.deleteFailed')));
+      deleteTarget(target).catch(() => showToast(t('common.deleteFailed')));
     }
     setTarget(null);
   }

@@ -16,6 +16,12 @@ export const common = {
   required: "This can't be empty",
   tooLong: 'Use %{max} characters or fewer',
   saveFailed: "Couldn't save. Please try again.",
+  deleteFailed: "Couldn't delete. Please try again.",
+  discard: {
+    title: 'Discard what you typed?',
+    message: "It hasn't been saved.",
+    confirm: 'Discard',
+  },
   unsavedChanges: "Couldn't save. Your work is kept while the app stays open.",
   loadFailed: {
     title: "Couldn't load this",

@@ -61,7 +61,6 @@ export const home = {
         "This can't be undone. The flow will also be removed from these %{count} notes:",
     },
   },
-  deleteFailed: "Couldn't delete. Please try again.",
   folders: {
     title: 'Folders',
     all: 'All folders',

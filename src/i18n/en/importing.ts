@@ -1,7 +1,6 @@
 export const importing = {
   title: 'Import',
   import: 'Import',
-  entryCount: {one: '%{count} entry', other: '%{count} entries'},
   defenceModes: {
     auto: 'Auto defence',
     manual: 'Manual defence',

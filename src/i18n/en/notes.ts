@@ -8,6 +8,7 @@ export const notes = {
   timeRange: '%{start}–%{end} min',
   position: '%{position} of %{total}',
   flowCount: {one: '%{count} flow', other: '%{count} flows'},
+  entryCount: {one: '%{count} entry', other: '%{count} entries'},
   untitledActivity: 'Activity',
   unreadableFlow: "Can't read this flow",
   plan: 'Plan',

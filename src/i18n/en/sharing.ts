@@ -60,7 +60,6 @@ export const sharing = {
   preview: 'Preview',
   otherFormats: 'Other formats',
   pageCount: {one: '%{count} page', other: '%{count} pages'},
-  entryCount: {one: '%{count} entry', other: '%{count} entries'},
   /** Text that is drawn in videos and pictures. A player is "#7 Ken", "#7" or "GK". */
   captions: {
     shirtNumber: '#%{number}',

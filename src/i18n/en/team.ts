@@ -18,7 +18,6 @@ export const team = {
   deleteTitle: 'Delete %{number} %{name}?',
   deleteMessage:
     'Their name comes off every flow. The players stay on the court.',
-  deleteFailed: "Couldn't delete. Please try again.",
   number: 'Number',
   add: 'Add',
   addHint: 'Add your players one after another.',

@@ -104,6 +104,14 @@ describe('renaming', () => {
     expect(getFlow().title).toBe('🥅'.repeat(60));
   });
 
+  test('leaving the sheet with a typed title asks first', async () => {
+    await renderBoard(buildFlow());
+    await pressControl('Test play');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Far post');
+    fireEvent(screen.getByTestId('sheet'), 'accessibilityEscape');
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
   test('a blank title shows an error beside the field', async () => {
     await renderBoard(buildFlow());
     await submitTitle('  ');

@@ -50,7 +50,7 @@ export function useDeletion(kind: LibraryItemKind): Deletion {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [request, setRequest] = useState<DeletionRequest | null>(null);
-  const showFailure = (): void => showToast(t('home.deleteFailed'));
+  const showFailure = (): void => showToast(t('common.deleteFailed'));
 
   async function buildItemRequest(
     item: ItemReference,

@@ -3,6 +3,7 @@ import {colors, pieceColors, radii, spacing} from 'src/theme';
 
 export const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: spacing.xs},
+  buttonRow: {flexDirection: 'row', gap: spacing.xs},
   fill: {flex: 1},
   hint: {padding: spacing.xs},
   teamCard: {
@@ -43,6 +44,4 @@ export const styles = StyleSheet.create({
     borderColor: pieceColors.red.outline,
     backgroundColor: colors.accent,
   },
-  formFooter: {gap: spacing.xs, marginTop: spacing.xs},
-  buttonRow: {flexDirection: 'row', gap: spacing.xs},
 });

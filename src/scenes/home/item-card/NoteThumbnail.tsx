@@ -5,6 +5,7 @@ import {Icon} from 'src/components/Icon';
 import {Text} from 'src/components/Text';
 import type {Note} from 'src/domain/library/types';
 import {computeEntryTimes, getTotalMinutes} from 'src/domain/note/timing';
+import {getSegmentColor} from 'src/features/notes/getSegmentColor';
 import {useTranslation} from 'src/i18n';
 import {colors} from 'src/theme';
 import {styles} from './styles';
@@ -13,7 +14,6 @@ import {styles} from './styles';
 const RING_RADIUS = 37;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const SEGMENT_GAP = 2.5;
-const SEGMENT_COLORS = [colors.progress, colors.gold, colors.teal];
 
 interface Props {
   readonly note: Note;
@@ -50,7 +50,7 @@ export function NoteThumbnail({note, size}: Props): ReactElement {
                   <Circle
                     key={index}
                     r={RING_RADIUS}
-                    stroke={SEGMENT_COLORS[index % SEGMENT_COLORS.length]}
+                    stroke={getSegmentColor(note.entries, index)}
                     strokeDasharray={[
                       Math.max(length - SEGMENT_GAP, length / 2),
                       RING_LENGTH,

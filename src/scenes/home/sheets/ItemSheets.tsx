@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import type {ListRowProps} from 'src/components/ListRow';
 import {MenuSheet} from 'src/components/MenuSheet';
 import {Sheet} from 'src/components/Sheet';
@@ -23,7 +23,6 @@ function toShareSubject(item: FlowOrNote): ShareSubject {
 export function ItemSheets({sheets, filters, onDelete}: Props): ReactElement {
   const t = useTranslation();
   const {sheet, openSheet, closeSheet} = sheets;
-  const [isTagFormDirty, setIsTagFormDirty] = useState(false);
   const shareSubject = useMemo(
     () => (sheet?.type === 'share' ? toShareSubject(sheet.item) : null),
     [sheet],
@@ -76,13 +75,12 @@ export function ItemSheets({sheets, filters, onDelete}: Props): ReactElement {
       <Sheet
         isOpen={sheet?.type === 'tags'}
         onClose={closeSheet}
-        title={t('home.menu.tags')}
-        isDismissible={!isTagFormDirty}>
+        title={t('home.menu.tags')}>
         {sheet?.type === 'tags' && (
           <TagForm
             initialTags={sheet.item.tags}
             knownTags={filters.knownTags}
-            onDirtyChange={setIsTagFormDirty}
+
             onSubmit={tags => {
               sheets.setTags(sheet.item, tags);
               closeSheet();

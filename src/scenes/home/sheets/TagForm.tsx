@@ -1,7 +1,7 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button} from 'src/components/Button';
 import {Chip} from 'src/components/Chip';
+import {FormButtons} from 'src/components/FormButtons';
 import {IconButton} from 'src/components/IconButton';
 import {SectionTitle} from 'src/components/SectionTitle';
 import {TextField} from 'src/components/TextField';
@@ -21,7 +21,6 @@ const MAX_SUGGESTION_COUNT = 12;
 interface Props {
   readonly initialTags: readonly string[];
   readonly knownTags: readonly string[];
-  readonly onDirtyChange: (isDirty: boolean) => void;
   readonly onSubmit: (tags: readonly string[]) => void;
   readonly onCancel: () => void;
 }
@@ -35,7 +34,6 @@ function formatError(t: Translate, error: TagsError): string {
 export function TagForm({
   initialTags,
   knownTags,
-  onDirtyChange,
   onSubmit,
   onCancel,
 }: Props): ReactElement {
@@ -48,8 +46,6 @@ export function TagForm({
     0,
     MAX_SUGGESTION_COUNT,
   );
-
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   /** Selects `nextTags` and clears the field, or shows why they are invalid. Returns whether they are valid. */
   function selectTags(nextTags: readonly string[]): boolean {
@@ -133,19 +129,7 @@ export function TagForm({
           </View>
         </>
       )}
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onCancel}
-          style={styles.fill}
-        />
-        <Button
-          label={t('common.save')}
-          onPress={submitTags}
-          style={styles.fill}
-        />
-      </View>
+      <FormButtons isDirty={isDirty} onClose={onCancel} onSubmit={submitTags} />
     </>
   );
 }

@@ -5,5 +5,4 @@ export const styles = StyleSheet.create({
   fill: {flex: 1},
   folderRow: {flexDirection: 'row', alignItems: 'center'},
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
-  buttons: {flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs},
 });

@@ -21,7 +21,7 @@ function listDetails(t: Translate, item: Flow | Note): string[] {
   if ('entries' in item) {
     return [
       t('notes.title'),
-      t('importing.entryCount', {count: item.entries.length}),
+      t('notes.entryCount', {count: item.entries.length}),
       t('notes.minutes', {minutes: getTotalMinutes(item)}),
     ];
   }

@@ -1,28 +1,21 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {FormButtons} from 'src/components/FormButtons';
 import {Sheet} from 'src/components/Sheet';
 import {Text} from 'src/components/Text';
 import {TextField} from 'src/components/TextField';
 import {useTranslation} from 'src/i18n';
-import {FormButtons} from 'src/scenes/team/FormButtons';
 import {styles} from './styles';
 import {
   useMemberFormViewModel,
   type MemberFormProps,
 } from './useMemberFormViewModel';
 
-function MemberForm({
-  onDirtyChange,
-  ...formProps
-}: MemberFormProps & {
-  readonly onDirtyChange: (isDirty: boolean) => void;
-}): ReactElement {
+function MemberForm({...formProps}: MemberFormProps): ReactElement {
   const t = useTranslation();
   const viewModel = useMemberFormViewModel(formProps);
   const {isDirty, addedMessage} = viewModel;
   const isAdding = formProps.member === null;
-
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   return (
     <>
@@ -56,6 +49,7 @@ function MemberForm({
         />
       </View>
       <FormButtons
+        isDirty={isDirty}
         closeLabel={t(
           addedMessage && !isDirty ? 'common.done' : 'common.cancel',
         )}
@@ -73,14 +67,12 @@ export function MemberSheet({
   ...formProps
 }: MemberFormProps & {readonly isOpen: boolean}): ReactElement {
   const t = useTranslation();
-  const [isDirty, setIsDirty] = useState(false);
   return (
     <Sheet
       isOpen={isOpen}
       onClose={formProps.onClose}
-      title={t(formProps.member ? 'team.editMember' : 'team.addMember')}
-      isDismissible={!isDirty}>
-      <MemberForm {...formProps} onDirtyChange={setIsDirty} />
+      title={t(formProps.member ? 'team.editMember' : 'team.addMember')}>
+      <MemberForm {...formProps} />
     </Sheet>
   );
 }

@@ -1,24 +1,17 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import {FormButtons} from 'src/components/FormButtons';
 import {Sheet} from 'src/components/Sheet';
 import {TextField} from 'src/components/TextField';
 import {useTranslation} from 'src/i18n';
-import {FormButtons} from 'src/scenes/team/FormButtons';
 import {
   useSquadFormViewModel,
   type SquadFormProps,
 } from './useSquadFormViewModel';
 
-function SquadForm({
-  onDirtyChange,
-  ...formProps
-}: SquadFormProps & {
-  readonly onDirtyChange: (isDirty: boolean) => void;
-}): ReactElement {
+function SquadForm({...formProps}: SquadFormProps): ReactElement {
   const t = useTranslation();
   const viewModel = useSquadFormViewModel(formProps);
   const isDirty = viewModel.text !== '';
-
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   return (
     <>
@@ -35,7 +28,8 @@ function SquadForm({
         onChangeText={viewModel.changeText}
       />
       <FormButtons
-        closeLabel={t('common.cancel')}
+        isDirty={isDirty}
+
         submitLabel={t('team.squad.submit')}
         hasSaveError={viewModel.hasSaveError}
         onClose={formProps.onClose}
@@ -50,15 +44,13 @@ export function SquadSheet({
   ...formProps
 }: SquadFormProps & {readonly isOpen: boolean}): ReactElement {
   const t = useTranslation();
-  const [isDirty, setIsDirty] = useState(false);
   return (
     <Sheet
       isOpen={isOpen}
       onClose={formProps.onClose}
       title={t('team.squad.title')}
-      isContentDraggable={false}
-      isDismissible={!isDirty}>
-      <SquadForm {...formProps} onDirtyChange={setIsDirty} />
+      isContentDraggable={false}>
+      <SquadForm {...formProps} />
     </Sheet>
   );
 }
