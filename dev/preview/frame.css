@@ -1,13 +1,11 @@
 .workbench {
   display: flex;
   flex: 1;
-  align-items: center;
-  justify-content: center;
-  gap: 40px;
   background: #1b1c20;
 }
 .device {
   flex: none;
+  margin: auto;
   padding: 22px 10px;
   border: 2px solid #3a3b42;
   border-radius: 40px;
@@ -22,9 +20,12 @@
 .panel {
   display: flex;
   width: 240px;
-  max-height: 96vh;
+  flex: none;
   flex-direction: column;
   gap: 10px;
+  padding: 24px;
+  border-left: 1px solid #3a3b42;
+  background: #15161b;
   overflow-y: auto;
   font-size: 14px;
 }
@@ -44,9 +45,7 @@
   gap: 8px;
 }
 .panel button,
-.panel select,
-.panel .file-button {
-  justify-content: center;
+.panel select {
   padding: 8px 10px;
   border: 1px solid #3a3b42;
   border-radius: 10px;
@@ -54,4 +53,15 @@
   color: inherit;
   font: inherit;
   cursor: pointer;
+}
+.panel select {
+  width: 124px;
+}
+.panel button:hover,
+.panel select:hover {
+  border-color: #6b6d78;
+}
+.panel [role='alert'] {
+  margin: 0;
+  color: #ffb4b8;
 }

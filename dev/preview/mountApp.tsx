@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
 import {createPreviewApi} from 'dev/stand-ins/createPreviewApi';
 import {App} from 'src/App';
+import {scrollRowOnWheel} from './scrollRowOnWheel';
 
 const LOCK_NAME = 'paralela-database';
 /** A reloading page releases its lock well within this time. */
@@ -39,6 +40,7 @@ export async function mountApp(container: HTMLElement): Promise<void> {
   await acquireDatabaseLock();
   clearTimeout(timeoutId);
   addFocusedInputAlias();
+  addEventListener('wheel', scrollRowOnWheel);
   window.preview = createPreviewApi();
   root.render(<App services={window.preview.services} />);
 }

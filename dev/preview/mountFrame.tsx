@@ -8,6 +8,7 @@ import {
   readSwitch,
 } from 'dev/stand-ins/switches';
 import type {Size} from 'src/domain/court/layout';
+import {DataControls} from './DataControls';
 
 const PHONE_SIZE: Size = {width: 390, height: 844};
 const TABLET_SIZE: Size = {width: 768, height: 1024};
@@ -45,11 +46,12 @@ function Workbench(): ReactElement {
           ref={iframeRef}
           title="Paralela"
           src="?app"
-          style={{...size, scale: zoom}}
+          style={{...size, transform: `scale(${zoom})`}}
         />
       </div>
       <aside className="panel">
         <h1>Paralela preview</h1>
+        <h2>Device</h2>
         <button onClick={() => setIsLandscape(!isLandscape)}>Rotate</button>
         <button onClick={() => setIsTablet(!isTablet)}>
           {isTablet ? 'Phone size' : 'Tablet size'}
@@ -70,22 +72,7 @@ function Workbench(): ReactElement {
           </label>
         ))}
         <h2>Data</h2>
-        <label className="file-button">
-          Open a file with Paralela
-          <input
-            type="file"
-            hidden
-            onChange={({target}) => {
-              Array.from(target.files ?? []).forEach(file =>
-                getAppWindow().preview.receiveFile(file),
-              );
-              target.value = '';
-            }}
-          />
-        </label>
-        <button onClick={() => getAppWindow().location.reload()}>
-          Restart the app
-        </button>
+        <DataControls getAppWindow={getAppWindow} />
       </aside>
     </div>
   );

@@ -44,6 +44,11 @@ body {
 * {
   scrollbar-width: none;
 }
+#root:empty::after {
+  content: 'Loading the preview…';
+  margin: auto;
+  color: #9b9b9b;
+}
 .page-message {
   max-width: 320px;
   margin: auto;
