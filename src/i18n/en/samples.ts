@@ -17,7 +17,7 @@ export const samples = {
     own: 'Low block',
   },
   coachingPoint: 'Coaching point: %{text}',
-  /** A title holds at most 60 characters. A coaching point is drawn on the court, so keep it near 50; 80 is the limit. */
+  /** A title holds at most 60 characters. A coaching point is drawn on the court, so keep it near 40; 80 is the limit. */
   items: {
     square: {
       title: 'Passing square',
@@ -82,7 +82,7 @@ export const samples = {
     eight: {
       title: 'The 3-1 “eight”',
       aim: 'Three players rotate in a figure of eight until the lane to the pivot opens.',
-      coachingPoint: 'Pass, cut inside, leave by the far wing',
+      coachingPoint: 'Pass, cut and change wings',
     },
     kickInBlock: {
       title: 'Kick-in with a block',

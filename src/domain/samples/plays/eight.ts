@@ -40,5 +40,5 @@ export const EIGHT: PlayDefinition = {
     passTo(RIGHT_ALA, {receive: 'immediate', waitMode: 'manual', waitMs: 500}),
     shootAt([8.75, 0]),
   ],
-  coachingPoint: {actionIndex: 1, center: [14, 10]},
+  coachingPoint: {actionIndex: 1, center: [4, 2.5]},
 };
