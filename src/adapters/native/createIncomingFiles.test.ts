@@ -1,22 +1,14 @@
 import {MAX_BACKUP_FILE_BYTES} from 'src/domain/limits';
 import {createIncomingFiles} from './createIncomingFiles';
 
-const PICKED_URI = 'content://downloads/7';
-
-function setUpIncomingFiles({
-  content = {byteCount: 2, text: '{}'},
-  pickedUris = [PICKED_URI],
-} = {}) {
+function setUpIncomingFiles({content = {byteCount: 2, text: '{}'}} = {}) {
   const subscription = {remove: jest.fn()};
   const nativeFiles = {
     takePendingFiles: jest.fn().mockResolvedValue([content]),
-    readPickedFile: jest.fn().mockResolvedValue(content),
+    pickFile: jest.fn().mockResolvedValue([content]),
     onFileQueued: jest.fn(() => subscription),
   };
-  const incomingFiles = createIncomingFiles(
-    nativeFiles,
-    async () => pickedUris,
-  );
+  const incomingFiles = createIncomingFiles(nativeFiles);
   return {nativeFiles, subscription, incomingFiles};
 }
 
@@ -63,14 +55,12 @@ describe('pickFile', () => {
   test('limits the native read to MAX_BACKUP_FILE_BYTES', async () => {
     const {nativeFiles, incomingFiles} = setUpIncomingFiles();
     await incomingFiles.pickFile();
-    expect(nativeFiles.readPickedFile).toHaveBeenCalledWith(
-      PICKED_URI,
-      MAX_BACKUP_FILE_BYTES,
-    );
+    expect(nativeFiles.pickFile).toHaveBeenCalledWith(MAX_BACKUP_FILE_BYTES);
   });
 
   test('returns null when the picker is cancelled', async () => {
-    const {incomingFiles} = setUpIncomingFiles({pickedUris: []});
+    const {nativeFiles, incomingFiles} = setUpIncomingFiles();
+    nativeFiles.pickFile.mockResolvedValue([]);
     expect(await incomingFiles.pickFile()).toBeNull();
   });
 });

@@ -11,11 +11,7 @@ function toIncomingFile({byteCount, text}: FileContent): IncomingFile {
     : {status: 'read', text, byteCount};
 }
 
-/** `pickFileUris` opens the system file picker and resolves to an empty array if the user cancels. */
-export function createIncomingFiles(
-  nativeFiles: Spec,
-  pickFileUris: () => Promise<string[]>,
-): IncomingFiles {
+export function createIncomingFiles(nativeFiles: Spec): IncomingFiles {
   return {
     async takePendingFiles() {
       const contents = await nativeFiles.takePendingFiles(
@@ -28,13 +24,8 @@ export function createIncomingFiles(
       return () => subscription.remove();
     },
     async pickFile() {
-      const [uri] = await pickFileUris();
-      if (!uri) {
-        return null;
-      }
-      return toIncomingFile(
-        await nativeFiles.readPickedFile(uri, MAX_BACKUP_FILE_BYTES),
-      );
+      const [content] = await nativeFiles.pickFile(MAX_BACKUP_FILE_BYTES);
+      return content ? toIncomingFile(content) : null;
     },
   };
 }

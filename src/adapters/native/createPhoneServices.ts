@@ -45,10 +45,7 @@ export function createPhoneServices(): Services {
     exporter: createExporter(NativeVideoEncoder),
     svgRasterizer: createSvgRasterizer(Platform.OS, PixelRatio.get()),
     fileSharing: createFileSharing(fileSystem, Share.open),
-    incomingFiles: createIncomingFiles(
-      NativeIncomingFiles,
-      fileSystem.pickFile,
-    ),
+    incomingFiles: createIncomingFiles(NativeIncomingFiles),
     photoLibrary: createPhotoLibrary(NativePhotoLibrary),
   };
 }

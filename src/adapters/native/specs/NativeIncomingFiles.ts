@@ -14,8 +14,8 @@ export type FileContent = {
 export interface Spec extends TurboModule {
   /** Empties the queue of files that other apps have sent, and reads each one. */
   takePendingFiles(maxByteCount: number): Promise<FileContent[]>;
-  /** `uri` comes from react-native-fs's pickFile: bookmark:// on iOS and content:// on Android. */
-  readPickedFile(uri: string, maxByteCount: number): Promise<FileContent>;
+  /** Opens the system file picker and reads the chosen file. The array is empty if the user cancels. */
+  pickFile(maxByteCount: number): Promise<FileContent[]>;
   readonly onFileQueued: CodegenTypes.EventEmitter<void>;
 }
 
