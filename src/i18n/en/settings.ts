@@ -17,6 +17,7 @@ export const settings = {
   },
   deviceLanguage: 'Same as this device',
   privacy: {
+    policy: 'Privacy policy',
     title: 'Stays on this device',
     message:
       'Your flows, notes and team are stored on this device. Paralela has no account, server or tracking, and shares only what you choose to send.',

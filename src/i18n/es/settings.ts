@@ -19,6 +19,7 @@ export const settings: Translations['settings'] = {
   },
   deviceLanguage: 'El del dispositivo',
   privacy: {
+    policy: 'Política de privacidad',
     title: 'Se queda en tu dispositivo',
     message:
       'Tus jugadas, tus notas y tu equipo se guardan en este dispositivo. Paralela no tiene cuentas, servidor ni seguimiento, y solo comparte lo que tú envías.',

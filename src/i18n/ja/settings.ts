@@ -19,6 +19,7 @@ export const settings: Translations['settings'] = {
   },
   deviceLanguage: '端末の設定に合わせる',
   privacy: {
+    policy: 'プライバシーポリシー',
     title: 'データはこの端末の中に',
     message:
       'フロー、ノート、チームはこの端末に保存されます。Paralelaにはアカウントもサーバーも追跡もなく、あなたが送ると決めたものだけを共有します。',

@@ -19,6 +19,7 @@ export const settings: Translations['settings'] = {
   },
   deviceLanguage: 'O mesmo do aparelho',
   privacy: {
+    policy: 'Política de privacidade',
     title: 'Fica neste aparelho',
     message:
       'Suas jogadas, suas notas e seu time ficam neste aparelho. O Paralela não tem conta, servidor nem rastreamento, e só compartilha o que você enviar.',

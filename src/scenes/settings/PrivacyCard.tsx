@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {Linking, View} from 'react-native';
+import {PRIVACY_POLICY_URL} from 'src/appInfo';
 import {Card} from 'src/components/Card';
 import {Icon} from 'src/components/Icon';
+import {ListRow} from 'src/components/ListRow';
 import {Text} from 'src/components/Text';
 import {useTranslation} from 'src/i18n';
 import {styles} from './styles';
@@ -22,6 +24,13 @@ export function PrivacyCard(): ReactElement {
       <Text variant="bodySmall" color="textSecondary">
         {t('settings.privacy.systemBackup')}
       </Text>
+      {PRIVACY_POLICY_URL !== '' && (
+        <ListRow
+          icon="open-in-new"
+          title={t('settings.privacy.policy')}
+          onPress={() => Linking.openURL(PRIVACY_POLICY_URL)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
-import {APP_VERSION} from 'src/appVersion';
+import {APP_VERSION} from 'src/appInfo';
 import {BrandMark} from 'src/components/BrandMark';
 import {Header} from 'src/components/Header';
 import {ListRow} from 'src/components/ListRow';
