@@ -82,7 +82,7 @@ test('a video is H.264 at 30 fps, and 1.5 s longer than its play', async ({
     avg_frame_rate: '30/1',
     duration: '2.000000',
     width: 720,
-    height: 928,
+    height: 912,
   });
 });
 

@@ -3,7 +3,8 @@ import {Rect, Text as SvgText} from 'react-native-svg';
 import type {Size} from 'src/domain/court/layout';
 import {estimateTextWidth} from 'src/domain/drawing/textMetrics';
 import type {Point} from 'src/domain/geometry/point';
-import {colors, fonts} from 'src/theme';
+import {colors} from 'src/theme';
+import {getSvgFont} from './getSvgFont';
 
 /** Half the height of Nunito's digits, in ems. Baseline alignment differs between platforms. */
 const BASELINE_OFFSET_EM = 0.355;
@@ -25,7 +26,7 @@ export function CenteredText({
     <SvgText
       x={x}
       y={y + fontSize * BASELINE_OFFSET_EM}
-      fontFamily={fonts.extraBold}
+      {...getSvgFont('extraBold')}
       fontSize={fontSize}
       fill={color}
       stroke="none"

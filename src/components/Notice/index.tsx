@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Icon} from 'src/components/Icon';
 import {Text} from 'src/components/Text';
 import {Touchable} from 'src/components/Touchable';
+import {useAnnouncement} from 'src/components/useAnnouncement';
 import {styles} from './styles';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 
 /** A warning that stays until its cause is fixed. */
 export function Notice({message, actionLabel, onAction}: Props): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.notice}>
       <Icon name="alert-outline" size={20} color="warning" />

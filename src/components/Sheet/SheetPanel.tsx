@@ -1,4 +1,5 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useIsFocused, usePreventRemove} from '@react-navigation/native';
 import {
   useCallback,
   useEffect,
@@ -94,6 +95,7 @@ export function SheetPanel({
         };
 
   useBackHandler(isOpen, requestClose);
+  usePreventRemove(useIsFocused() && isOpen && isFormDirty, requestClose);
   useEffect(() => {
     if (!isOpen) {
       sheetRef.current?.forceClose();
@@ -102,7 +104,8 @@ export function SheetPanel({
 
   return (
     <View
-      aria-modal={isModal && isOpen}
+      collapsable={false}
+      accessibilityViewIsModal={isModal && isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={requestClose}
       style={styles.container}>

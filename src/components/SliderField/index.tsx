@@ -1,9 +1,9 @@
-import Slider from '@react-native-community/slider';
-import {useRef, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {SliderInput} from 'src/components/SliderInput';
 import {Text} from 'src/components/Text';
+import {clampNumber} from 'src/domain/geometry/point';
 import type {NumberRange} from 'src/domain/limits';
-import {colors} from 'src/theme';
 import {styles} from './styles';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
   readonly range: NumberRange;
   readonly step: number;
   readonly formatValue: (value: number) => string;
-  /** Called once for a drag, when it ends, and for each screen reader adjustment. */
+  /** Called with a new value when a drag ends, and for each screen reader adjustment. */
   readonly onCommit: (value: number) => void;
 }
 
@@ -25,52 +25,39 @@ export function SliderField({
   onCommit,
 }: Props): ReactElement {
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
-  const isSlidingRef = useRef(false);
+  const valueText = formatValue(draggedValue ?? value);
 
-  /** Native sliders report single-precision floats, such as 0.699999988 for 0.7. */
-  const roundToStep = (rawValue: number): number =>
-    Number((Math.round(rawValue / step) * step).toFixed(2));
-
-  function handleChange(rawValue: number): void {
-    if (isSlidingRef.current) {
-      setDraggedValue(roundToStep(rawValue));
-    } else if (roundToStep(rawValue) !== roundToStep(value)) {
-      onCommit(roundToStep(rawValue));
-    }
-  }
-
-  function handleComplete(rawValue: number): void {
-    isSlidingRef.current = false;
+  function commitValue(rawValue: number): void {
+    const nextValue = clampNumber(
+      Number((Math.round(rawValue / step) * step).toFixed(2)),
+      range.min,
+      range.max,
+    );
     setDraggedValue(null);
-    onCommit(roundToStep(rawValue));
+    if (nextValue !== value) {
+      onCommit(nextValue);
+    }
   }
 
   return (
     <View>
-      <View style={styles.labels}>
+      <View aria-hidden style={styles.labels}>
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
         <Text variant="label" color="gold">
-          {formatValue(draggedValue ?? value)}
+          {valueText}
         </Text>
       </View>
-      <Slider
-        accessibilityLabel={label}
+      <SliderInput
+        label={label}
         value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
+        valueText={valueText}
+        range={range}
         step={step}
-        tapToSeek
-        minimumTrackTintColor={colors.progress}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.text}
-        onSlidingStart={() => {
-          isSlidingRef.current = true;
-        }}
-        onValueChange={handleChange}
-        onSlidingComplete={handleComplete}
-        style={styles.slider}
+        onPreview={setDraggedValue}
+        onRelease={commitValue}
+        onAdjust={direction => commitValue(value + direction * step)}
       />
     </View>
   );

@@ -1,8 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {sizes, spacing} from 'src/theme';
+import {spacing} from 'src/theme';
 
 export const styles = StyleSheet.create({
   labels: {flexDirection: 'row', gap: spacing.xs, marginBottom: -spacing.xs},
   label: {flex: 1},
-  slider: {height: sizes.touchTarget},
 });

@@ -17,6 +17,7 @@ import {
 import {Icon, type IconName} from 'src/components/Icon';
 import {SheetContext} from 'src/components/Sheet/SheetContext';
 import {Text} from 'src/components/Text';
+import {useAnnouncement} from 'src/components/useAnnouncement';
 import {MAX_FONT_SCALE, colors} from 'src/theme';
 import {styles} from './styles';
 
@@ -49,6 +50,7 @@ export function TextField({
   // A keyboard that rises while a sheet is still opening leaves the sheet misplaced.
   const shouldFocus = autoFocus && (sheetState?.hasOpened ?? true);
 
+  useAnnouncement(error);
   useEffect(() => {
     if (shouldFocus) {
       inputRef.current?.focus();

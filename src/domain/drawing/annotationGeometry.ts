@@ -3,7 +3,12 @@ import {
   COURT_WIDTH_M,
   toPosition,
 } from 'src/domain/court/court';
-import {toViewPoint, type CourtLayout} from 'src/domain/court/layout';
+import {
+  isPositionVisible,
+  toCourtPosition,
+  toViewPoint,
+  type CourtLayout,
+} from 'src/domain/court/layout';
 import type {AnnotationVariant} from 'src/domain/flow/annotations';
 import type {Annotation} from 'src/domain/flow/types';
 import {
@@ -45,7 +50,24 @@ function fitCenter(
     : clampNumber(center, min + size / 2, max - size / 2);
 }
 
-/** Wraps the text and keeps its box on the court. */
+/** Returns the court with a 1 m margin, cut to the view if `anchor` is in view. */
+function getTextArea(anchor: Point, layout: CourtLayout): Bounds {
+  const corners = [
+    {x: 0, y: 0},
+    {x: COURT_WIDTH_M, y: COURT_LENGTH_M},
+  ].map(corner => toViewPoint(layout, corner));
+  const court = getBounds(corners, layout.pointsPerMetre);
+  return isPositionVisible(layout, toCourtPosition(layout, anchor))
+    ? {
+        left: Math.max(court.left, 0),
+        top: Math.max(court.top, 0),
+        right: Math.min(court.right, layout.width),
+        bottom: Math.min(court.bottom, layout.height),
+      }
+    : court;
+}
+
+/** Wraps the text and keeps its box on the visible court. */
 function layOutText(
   text: string,
   anchor: Point,
@@ -66,13 +88,9 @@ function layOutText(
     Math.max(...texts.map(line => estimateTextWidth(line, fontSize))) +
     2 * padding;
   const height = texts.length * lineHeight + padding;
-  const corners = [
-    {x: 0, y: 0},
-    {x: COURT_WIDTH_M, y: COURT_LENGTH_M},
-  ].map(corner => toViewPoint(layout, corner));
-  const court = getBounds(corners, layout.pointsPerMetre);
-  const x = fitCenter(anchor.x, width, court.left, court.right);
-  const y = fitCenter(anchor.y, height, court.top, court.bottom);
+  const area = getTextArea(anchor, layout);
+  const x = fitCenter(anchor.x, width, area.left, area.right);
+  const y = fitCenter(anchor.y, height, area.top, area.bottom);
   return {
     bounds: {
       left: x - width / 2,
@@ -140,6 +158,7 @@ export function formatShape(
   if (variant === 'triangle') {
     return `M${x} ${top}L${right} ${bottom}H${left}Z`;
   }
-  const arc = `A${x - left} ${y - top} 0 0 1`;
+  // The native path parsers replace a zero radius with the other one.
+  const arc = `A${x - left} ${Math.max(0.5, y - top)} 0 0 1`;
   return `M${left} ${y}${arc} ${right} ${y}${arc} ${left} ${y}Z`;
 }

@@ -5,14 +5,17 @@ import {
   type Size,
 } from 'src/domain/court/layout';
 
-export const HEADER_HEIGHT = 112;
+export const HEADER_HEIGHT = 114;
 
-/** Each size fits its view range. With the header, each side is a multiple of 16, as encoders require. */
+/**
+ * Each size fits its view range. With the header, each side is a multiple of 48: encoders require 16,
+ * and iOS captures whole points of 2 or 3 pixels. HEADER_HEIGHT is a multiple of 6 for the same reason.
+ */
 const COURT_SIZES: Record<ViewRange, Size> = {
-  full: {width: 1184, height: 608},
-  half: {width: 720, height: 816},
-  goal: {width: 928, height: 608},
-  center: {width: 816, height: 720},
+  full: {width: 1200, height: 606},
+  half: {width: 720, height: 798},
+  goal: {width: 912, height: 606},
+  center: {width: 816, height: 702},
 };
 
 /** A video frame or an image: the header, and the court below it. */

@@ -82,7 +82,7 @@ test('the segments cover every frame once', () => {
 
 test('every frame starts with a background of the full size', () => {
   for (const [background] of listFrames(buildPlan(buildParalela()))) {
-    expect(background).toMatchObject({x: 0, y: 0, width: 720, height: 928});
+    expect(background).toMatchObject({x: 0, y: 0, width: 720, height: 912});
   }
 });
 
@@ -92,7 +92,7 @@ test('only an annotated action has a foreground that covers the court', () => {
     annotations: [buildAnnotation({actionIndex: 2})],
   });
   expect(segments.map(({foreground}) => foreground.height)).toEqual([
-    112, 112, 928, 112,
+    114, 114, 912, 114,
   ]);
 });
 

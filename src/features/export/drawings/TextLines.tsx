@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text as SvgText} from 'react-native-svg';
+import {getSvgFont} from 'src/components/Court/getSvgFont';
 import type {Size} from 'src/domain/court/layout';
 import {
   fitText,
@@ -35,7 +36,7 @@ export function TextLines({
           key={index}
           x={x}
           y={y + (index + 0.5) * lineHeight + fontSize * BASELINE_OFFSET_EM}
-          fontFamily={fonts[font]}
+          {...getSvgFont(font)}
           fontSize={fontSize}
           fill={colors[color]}
           textAnchor={anchor}>

@@ -1,17 +1,19 @@
-import Slider from '@react-native-community/slider';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
+import {SliderInput} from 'src/components/SliderInput';
 import {useMeasuredSize} from 'src/components/useMeasuredSize';
 import {evaluateSeries, invertSeries} from 'src/domain/geometry/series';
+import type {NumberRange} from 'src/domain/limits';
+import {getActionCursor, getActionIndexAt} from 'src/domain/playback/schedule';
 import type {Playback} from 'src/features/playback/types';
 import {useTranslation} from 'src/i18n';
 import {THUMB_SIZE, styles} from './styles';
 
-const ECHO_TOLERANCE = 1e-4;
+const VALUE_RANGE: NumberRange = {min: 0, max: 1};
 
 interface Props {
   readonly playback: Playback;
@@ -49,37 +51,40 @@ export function Scrubber({playback, isDisabled}: Props): ReactElement {
     }
   }, [playback, cursorToValue]);
 
+  function stepAction(direction: 1 | -1): void {
+    const stepCursor =
+      getActionCursor(schedule, playback.actionIndex) + direction;
+    playback.setCue({
+      type: 'actionStart',
+      actionIndex: getActionIndexAt(schedule, stepCursor),
+    });
+  }
+
   return (
     <View
+      testID="scrubber"
       onLayout={handleLayout}
       style={[styles.container, isDisabled && styles.disabled]}>
       <View style={styles.track}>
         <Animated.View style={[styles.fill, {width: trackWidth}, fillStyle]} />
       </View>
       <Animated.View style={[styles.thumb, thumbStyle]} />
-      <Slider
-        testID="scrubber"
-        accessibilityLabel={t('flow.playback.scrubber')}
-        disabled={isDisabled}
-        tapToSeek
+      <SliderInput
+        label={t('flow.playback.scrubber')}
         value={restingValue}
-        onSlidingStart={() => {
+        valueText={`${playback.actionIndex + 1}/${schedule.actionIndexes.length}`}
+        range={VALUE_RANGE}
+        isDisabled={isDisabled}
+        onPreview={value => {
           isSlidingRef.current = true;
+          scrubTo(value);
         }}
-        onValueChange={value => {
-          // A slider may echo a change of its `value` prop, which must not pause playback.
-          if (
-            isSlidingRef.current ||
-            Math.abs(value - restingValue) > ECHO_TOLERANCE
-          ) {
-            scrubTo(value);
-          }
-        }}
-        onSlidingComplete={value => {
+        onRelease={value => {
           isSlidingRef.current = false;
           setRestingValue(value);
           scrubTo(value);
         }}
+        onAdjust={stepAction}
         style={styles.slider}
       />
     </View>

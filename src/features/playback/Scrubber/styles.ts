@@ -29,7 +29,6 @@ export const styles = StyleSheet.create({
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   slider: {
     ...StyleSheet.absoluteFill,
-    height: sizes.touchTarget,
     opacity: 0.02,
   },
 });

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet, type TextStyle} from 'react-native';
 import {colors, fonts, radii, sizes, spacing} from 'src/theme';
 
 export const styles = StyleSheet.create({
@@ -8,6 +8,8 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     paddingRight: spacing.xxs,
     fontFamily: fonts.wordmark,
+    // iOS skips a family's italic faces unless the style asks for one.
+    ...Platform.select<TextStyle>({ios: {fontStyle: 'italic'}}),
   },
   center: {flex: 1, alignItems: 'center'},
   padded: {paddingHorizontal: spacing.md},

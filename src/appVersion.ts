@@ -1,3 +1,0 @@
-import {version} from '../package.json';
-
-export const APP_VERSION: string = version;
