@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {getVisibleText, openApp, setSwitch, tapButton} from 'e2e/support/app';
 import {tapTab} from 'e2e/support/board';
-import {APP_VERSION} from 'src/appVersion';
+import {APP_VERSION} from 'src/appInfo';
 import {createCustomFormation} from 'src/domain/presets/customFormations';
 import {getPresetFormation} from 'src/domain/presets/formations';
 import {buildParalela} from 'test/builders';
