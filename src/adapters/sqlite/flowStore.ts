@@ -1,8 +1,9 @@
 import {applyMembers} from 'src/domain/flow/pieces';
 import type {Flow} from 'src/domain/flow/types';
 import {flowSchema} from 'src/domain/schema/flowSchema';
+import type {Row} from './connection';
 import type {ItemStore} from './itemStore';
-import {loadChildren, replaceChildren} from './statements';
+import {replaceChildren} from './statements';
 import {
   ACTIONS,
   ANNOTATIONS,
@@ -18,22 +19,19 @@ export const flowStore: ItemStore<Flow> = {
   table: FLOWS,
   tagTable: FLOW_TAGS,
 
-  async loadParser(executor, rows) {
-    const readPieces = await loadChildren(executor, PIECES, rows);
-    const readActions = await loadChildren(executor, ACTIONS, rows);
-    const readSettings = await loadChildren(executor, DEFENCE_SETTINGS, rows);
-    const readTracks = await loadChildren(executor, DEFENDER_TRACKS, rows);
-    const readAnnotations = await loadChildren(executor, ANNOTATIONS, rows);
-    return record =>
-      flowSchema.parse({
-        ...record,
-        pieces: readPieces(record.id),
-        actions: readActions(record.id),
-        defenceSettings: readSettings(record.id)[0],
-        defenderTracks: readTracks(record.id),
-        annotations: readAnnotations(record.id),
-      });
-  },
+  childTables: [
+    PIECES,
+    ACTIONS,
+    DEFENCE_SETTINGS,
+    DEFENDER_TRACKS,
+    ANNOTATIONS,
+  ],
+
+  parseRecord: record =>
+    flowSchema.parse({
+      ...record,
+      defenceSettings: (record.defenceSettings as Row[])[0],
+    }),
 
   async writeChildren(executor, flow) {
     await replaceChildren(

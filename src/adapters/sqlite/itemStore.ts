@@ -14,9 +14,10 @@ import type {Row, SqlExecutor, SqlValue} from './connection';
 import type {Database} from './createDatabase';
 import {
   IN_JSON_LIST,
+  decodeChildren,
   decodeRow,
   deleteRecord,
-  loadChildren,
+  formatChildrenQuery,
   replaceChildren,
   selectIds,
   selectRows,
@@ -30,11 +31,9 @@ import {FOLDERS} from './tables';
 export interface ItemStore<Item extends LibraryItem> {
   readonly table: Table;
   readonly tagTable: ChildTable;
-  /** Loads the children of `rows`, and returns a function that validates one decoded row with them. */
-  loadParser(
-    executor: SqlExecutor,
-    rows: readonly Row[],
-  ): Promise<(record: Row) => Item>;
+  readonly childTables: readonly ChildTable[];
+  /** Validates a decoded row, which has the rows of each child table under that table's name. */
+  parseRecord(record: Row): Item;
   writeChildren(executor: SqlExecutor, item: Item): Promise<void>;
 }
 
@@ -42,6 +41,8 @@ interface Condition {
   readonly sql: string;
   readonly parameter: SqlValue;
 }
+
+const LIST_ORDER = 'ORDER BY pinned DESC, updatedAt DESC, id';
 
 /** A negative LIMIT means no limit in SQLite. */
 const ALL_ROWS: PageRange = {offset: 0, limit: -1};
@@ -53,21 +54,33 @@ export async function readItems<Item extends LibraryItem>(
   {limit, offset}: PageRange = ALL_ROWS,
 ): Promise<ItemList<Item>> {
   const whereClause = conditions.map(({sql}) => sql).join(' AND ') || 'TRUE';
+  const childTables = [store.tagTable, ...store.childTables];
+  const childColumns = childTables.map(
+    table => `${formatChildrenQuery(table, store.table)} AS ${table.name}`,
+  );
+  // The page is cut in a subquery, so that children are gathered for its rows only.
+  const pageQuery = `SELECT * FROM ${store.table.name} WHERE ${whereClause} ${LIST_ORDER} LIMIT ? OFFSET ?`;
   const rows = await selectRows(
     executor,
-    `SELECT * FROM ${store.table.name} WHERE ${whereClause} ORDER BY pinned DESC, updatedAt DESC, id LIMIT ? OFFSET ?`,
+    `SELECT *, ${childColumns.join(', ')} FROM (${pageQuery}) AS ${store.table.name} ${LIST_ORDER}`,
     [...conditions.map(({parameter}) => parameter), limit, offset],
   );
-  const readTags = await loadChildren(executor, store.tagTable, rows);
-  const parseItem = await store.loadParser(executor, rows);
+
   const items: Item[] = [];
   const unreadableItems: UnreadableItem[] = [];
   for (const row of rows) {
     try {
+      const children = Object.fromEntries(
+        childTables.map(table => [
+          table.name,
+          decodeChildren(table, row[table.name]),
+        ]),
+      );
       items.push(
-        parseItem({
+        store.parseRecord({
           ...decodeRow(store.table, row),
-          tags: readTags(row.id).map(({tag}) => tag),
+          ...children,
+          tags: children[store.tagTable.name].map(({tag}) => tag),
         }),
       );
     } catch {

@@ -1,18 +1,17 @@
 import type {Note} from 'src/domain/library/types';
 import {noteSchema} from 'src/domain/schema/noteSchema';
 import type {ItemStore} from './itemStore';
-import {loadChildren, replaceChildren, selectIds} from './statements';
+import {replaceChildren, selectIds} from './statements';
 import {FLOWS, NOTES, NOTE_ENTRIES, NOTE_TAGS} from './tables';
 
 export const noteStore: ItemStore<Note> = {
   table: NOTES,
   tagTable: NOTE_TAGS,
 
-  async loadParser(executor, rows) {
-    const readEntries = await loadChildren(executor, NOTE_ENTRIES, rows);
-    return record =>
-      noteSchema.parse({...record, entries: readEntries(record.id)});
-  },
+  childTables: [NOTE_ENTRIES],
+
+  parseRecord: record =>
+    noteSchema.parse({...record, entries: record.noteEntries}),
 
   async writeChildren(executor, note) {
     const flowIds = await selectIds(

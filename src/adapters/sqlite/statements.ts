@@ -124,26 +124,23 @@ export async function replaceChildren(
   );
 }
 
-/** Decodes and returns the children of one parent. */
-export type ChildReader = (parentId: unknown) => Row[];
+/** json_object keeps only 15 digits of a REAL, whereas quote() is lossless. A BLOB would fail the statement. */
+function formatJsonValue(column: string): string {
+  return `CASE typeof(${column}) WHEN 'real' THEN json(quote(${column})) WHEN 'blob' THEN json_array() ELSE ${column} END`;
+}
 
-/** Loads the children of all `parentRows` in one statement. */
-export async function loadChildren(
-  executor: SqlExecutor,
+/** Returns a subquery that yields the children of the current `parentTable` row as one JSON array. */
+export function formatChildrenQuery(
   table: ChildTable,
-  parentRows: readonly Row[],
-): Promise<ChildReader> {
-  const rowsByParentId = new Map<unknown, Row[]>(
-    parentRows.map(row => [row.id, []]),
+  parentTable: Table,
+): string {
+  const fields = table.columns.map(
+    column => `'${column}', ${formatJsonValue(column)}`,
   );
-  const rows = await selectRows(
-    executor,
-    `SELECT * FROM ${table.name} WHERE ${table.parentColumn} ${IN_JSON_LIST} ORDER BY ${table.parentColumn}, listIndex`,
-    [JSON.stringify([...rowsByParentId.keys()])],
-  );
-  for (const row of rows) {
-    rowsByParentId.get(row[table.parentColumn])?.push(row);
-  }
-  return parentId =>
-    (rowsByParentId.get(parentId) ?? []).map(row => decodeRow(table, row));
+  return `(SELECT json_group_array(json_object(${fields.join(', ')}) ORDER BY listIndex) FROM ${table.name} WHERE ${table.parentColumn} = ${parentTable.name}.id)`;
+}
+
+/** Decodes the value of a formatChildrenQuery column. */
+export function decodeChildren(table: ChildTable, json: unknown): Row[] {
+  return JSON.parse(String(json)).map((row: Row) => decodeRow(table, row));
 }

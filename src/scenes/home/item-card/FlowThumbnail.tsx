@@ -9,12 +9,12 @@ interface Props {
   readonly size: number;
 }
 
-/** Mounts the court in a background render, so that a card's text shows first and typing can interrupt the drawing. */
+/** Draws the court in a background render, so that a card's text shows first and typing can interrupt the drawing. */
 export function FlowThumbnail({flow, size}: Props): ReactElement {
-  const isCourtMounted = useDeferredValue(true, false);
+  const drawnFlow = useDeferredValue<Flow | null>(flow, null);
   return (
     <View style={[styles.tile, styles.courtTile, {width: size, height: size}]}>
-      {isCourtMounted && <CourtThumbnail flow={flow} size={size} />}
+      {drawnFlow && <CourtThumbnail flow={drawnFlow} size={size} />}
     </View>
   );
 }

@@ -56,7 +56,8 @@ export function ItemGrid({
       testID="item-grid"
       data={cells}
       numColumns={columnCount}
-      keyExtractor={item => item.id}
+      // Index keys let a search reuse the mounted cards, which costs much less than replacing them.
+      keyExtractor={(_, index) => String(index)}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
       windowSize={3}
