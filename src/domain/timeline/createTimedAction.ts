@@ -2,12 +2,14 @@ import type {TimedAction} from './types';
 
 /** Times an action in which nothing moves before `startMs`. */
 export function createTimedAction(
-  fields: Pick<TimedAction, 'action' | 'route' | 'ballId'>,
+  {action, route, ballId}: Pick<TimedAction, 'action' | 'route' | 'ballId'>,
   startMs: number,
   endMs: number,
 ): TimedAction {
   return {
-    ...fields,
+    action,
+    route,
+    ballId,
     computedStartMs: startMs,
     computedEndMs: endMs,
     motionStartMs: startMs,

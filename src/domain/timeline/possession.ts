@@ -13,7 +13,9 @@ export function listPossessions({
   return Object.entries(ballPhases)
     .flatMap(([ballId, phases]) => {
       const phase = phases[phases.length - 1];
-      return phase?.type === 'held' ? [{ballId, ...phase}] : [];
+      return phase?.type === 'held'
+        ? [{ballId, holderId: phase.holderId, startMs: phase.startMs}]
+        : [];
     })
     .sort((first, second) => first.startMs - second.startMs)
     .map(({ballId, holderId}) => ({ballId, holderId}));

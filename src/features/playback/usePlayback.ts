@@ -1,4 +1,10 @@
-import {useEffectEvent, useLayoutEffect, useMemo, useState} from 'react';
+import {
+  useCallback,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
 import type {FlowContent} from 'src/domain/flow/types';
 import {clampNumber} from 'src/domain/geometry/point';
@@ -20,6 +26,15 @@ import type {
 import {useCursorClock} from './useCursorClock';
 
 type PlaybackStatus = 'paused' | 'atActionStart' | 'playing' | 'previewing';
+
+const CUE_STATUSES: Record<PlaybackCue['type'], PlaybackStatus> = {
+  start: 'paused',
+  end: 'paused',
+  playFromStart: 'playing',
+  actionStart: 'atActionStart',
+  actionEnd: 'paused',
+  previewAction: 'previewing',
+};
 
 /** Returns when the action and all earlier ones have ended. After the last action, the defence also settles. */
 function getRestTimeMs(
@@ -51,11 +66,11 @@ export function usePlayback(
   const endActionIndex =
     timeline.invalidAction?.actionIndex ??
     Math.max(0, timeline.actions.length - 1);
-  const [cue, setCue] = useState<PlaybackCue>({type: initialCue});
+  const [lastCue, setLastCue] = useState<PlaybackCue>({type: initialCue});
   const [actionIndex, setActionIndex] = useState(
     initialCue === 'end' ? endActionIndex : 0,
   );
-  const [status, setStatus] = useState<PlaybackStatus>('paused');
+  const [status, setStatus] = useState(CUE_STATUSES[initialCue]);
   const [speed, setSpeed] = useState<PlaybackSpeed>(1);
   const [isLooping, setIsLooping] = useState(isInitiallyLooping);
 
@@ -108,8 +123,6 @@ export function usePlayback(
 
   function previewAction(index: number): void {
     const endMs = getRestTimeMs(simulation, index);
-    setStatus('previewing');
-    setActionIndex(index);
     startRun({
       clockToCursor: invertSeries(cursorToTime),
       startMs: timeline.actions[index]?.motionStartMs ?? endMs,
@@ -118,8 +131,21 @@ export function usePlayback(
     });
   }
 
-  const applyCue = useEffectEvent((nextCue: PlaybackCue) => {
-    switch (nextCue.type) {
+  /** Sets at once the state that needs no schedule, so that an edit and its cue take one render. */
+  const setCue = useCallback(
+    (cue: PlaybackCue) => {
+      stopRun();
+      setLastCue(cue);
+      setStatus(CUE_STATUSES[cue.type]);
+      if ('actionIndex' in cue) {
+        setActionIndex(cue.actionIndex);
+      }
+    },
+    [stopRun],
+  );
+
+  const moveToCue = useEffectEvent((cue: PlaybackCue) => {
+    switch (cue.type) {
       case 'start':
         return pauseAt(0);
       case 'end':
@@ -127,24 +153,16 @@ export function usePlayback(
       case 'playFromStart':
         return playFrom(0);
       case 'actionStart':
-        pauseAt(
-          getActionCursor(schedule, nextCue.actionIndex),
-          nextCue.actionIndex,
-        );
-        return setStatus('atActionStart');
+        return stopRun(getActionCursor(schedule, cue.actionIndex));
       case 'actionEnd':
-        return pauseAt(
-          getCursorAtTime(
-            schedule,
-            getRestTimeMs(simulation, nextCue.actionIndex),
-          ),
-          nextCue.actionIndex,
+        return stopRun(
+          getCursorAtTime(schedule, getRestTimeMs(simulation, cue.actionIndex)),
         );
       case 'previewAction':
-        return previewAction(nextCue.actionIndex);
+        return previewAction(cue.actionIndex);
     }
   });
-  useLayoutEffect(() => applyCue(cue), [cue]);
+  useLayoutEffect(() => moveToCue(lastCue), [lastCue]);
 
   return {
     schedule,
@@ -170,7 +188,11 @@ export function usePlayback(
       stopRun();
       setStatus('paused');
     },
-    scrubTo: value => pauseAt(evaluateSeries(schedule.scrubberToCursor, value)),
+    scrubTo: value =>
+      pauseAt(
+        evaluateSeries(schedule.scrubberToCursor, value),
+        value >= 1 ? endActionIndex : undefined,
+      ),
     setCue,
     setSpeed,
     setIsLooping,
