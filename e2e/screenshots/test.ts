@@ -20,6 +20,11 @@ export const test = baseTest.extend<Fixtures>({
   captureScreen: ({page}, provide, {project}) =>
     provide(async name => {
       await page.waitForTimeout(SETTLE_MS);
+      await page.waitForFunction(() =>
+        Array.from(document.querySelectorAll('[data-testid="sheet"]')).every(
+          sheet => sheet.getBoundingClientRect().top < innerHeight - 100,
+        ),
+      );
       // A user's long title may be shortened on purpose, so these are listed for review and fail nothing.
       for (const text of await findClippedTexts(page)) {
         console.log(

@@ -103,7 +103,7 @@ function buildPivotLayOff(): Flow {
   ]);
 }
 
-export function buildPowerPlay(): Flow {
+function buildPowerPlay(): Flow {
   return buildFormationPlay(
     'powerPlay',
     ['red-1', 'red-3', 'red-1', 'red-goalkeeper', 'red-0', 'red-2'].map(id =>
@@ -112,7 +112,7 @@ export function buildPowerPlay(): Flow {
   );
 }
 
-export function buildGoalClearance(approach: Approach): Flow {
+function buildGoalClearance(approach: Approach): Flow {
   const flow = buildFormationPlay('goalClearance', [
     passTo('red-0', {receive: 'hold'}),
     passTo('red-2'),

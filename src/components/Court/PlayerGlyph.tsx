@@ -22,10 +22,7 @@ interface Props {
   readonly pieceRadius: number;
 }
 
-export function formatNameTag(
-  t: Translate,
-  appearance: PieceAppearance,
-): string {
+function formatNameTag(t: Translate, appearance: PieceAppearance): string {
   return `${formatPieceInitials(t, appearance)} ${appearance.name ?? ''}`.trim();
 }
 

@@ -4,8 +4,10 @@ import Svg, {Rect} from 'react-native-svg';
 import {Icon} from 'src/components/Icon';
 import {Text} from 'src/components/Text';
 import {Touchable} from 'src/components/Touchable';
+import {useMeasuredSize} from 'src/components/useMeasuredSize';
+import {estimateTextWidth} from 'src/domain/drawing/textMetrics';
 import {useTranslation} from 'src/i18n';
-import {colors} from 'src/theme';
+import {colors, typography} from 'src/theme';
 import {styles} from './styles';
 
 interface Props {
@@ -28,11 +30,18 @@ export function Header({
   children,
 }: Props): ReactElement {
   const t = useTranslation();
+  const [titleSize, handleTitleLayout] = useMeasuredSize();
+  // A title that shares the header with several buttons may take two smaller lines.
+  const isCompact =
+    !isTitleCentered &&
+    estimateTextWidth(title, typography.subheading.fontSize) >
+      (titleSize?.width ?? Infinity);
+  const leadingVariant = isCompact ? 'label' : 'subheading';
   const titleText = (
     <Text
-      variant={isTitleCentered ? 'heading' : 'subheading'}
+      variant={isTitleCentered ? 'heading' : leadingVariant}
       role="heading"
-      numberOfLines={1}
+      numberOfLines={isCompact ? 2 : 1}
       isCentered={isTitleCentered}>
       {title}
     </Text>
@@ -68,11 +77,14 @@ export function Header({
         <Touchable
           accessibilityHint={t('common.rename')}
           onPress={onTitlePress}
+          onLayout={handleTitleLayout}
           style={styles.title}>
           {titleText}
         </Touchable>
       ) : (
-        <View style={styles.title}>{titleText}</View>
+        <View onLayout={handleTitleLayout} style={styles.title}>
+          {titleText}
+        </View>
       )}
       <View style={styles.buttons}>{children}</View>
     </View>

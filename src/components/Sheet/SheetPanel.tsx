@@ -37,6 +37,8 @@ const ANIMATION_CONFIG = {
   easing: Easing.out(Easing.cubic),
 };
 const MAX_HEIGHT_RATIO = 0.92;
+/** @gorhom/bottom-sheet 5.2.14 can skip its opening animation on Android when it mounts on a busy JS thread. */
+const OPEN_RETRY_MS = 800;
 
 export interface SheetProps {
   readonly isOpen: boolean;
@@ -101,6 +103,16 @@ export function SheetPanel({
       sheetRef.current?.forceClose();
     }
   }, [isOpen]);
+  useEffect(() => {
+    if (!isOpen || hasOpened) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => sheetRef.current?.snapToIndex(0),
+      OPEN_RETRY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [isOpen, hasOpened]);
 
   return (
     <View

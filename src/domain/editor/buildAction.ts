@@ -27,7 +27,7 @@ import type {Rejection} from './rejection';
 // Positions and traces in this file are in metres.
 export const THROUGH_PASS_SNAP_M = 2;
 /** Inside the win range, with a margin for rounding. */
-export const CHALLENGE_DISTANCE_M = 1.5;
+const CHALLENGE_DISTANCE_M = 1.5;
 const CHALLENGE_SNAP_M = 2.5;
 const MIN_PATH_LENGTH_M = 0.5;
 /** Leaves room for a later snap of the path's end. */

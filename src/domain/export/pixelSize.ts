@@ -1,7 +1,7 @@
 import type {Size} from 'src/domain/court/layout';
 
 /** The largest texture that older phones can draw. */
-export const MAX_IMAGE_SIDE_PX = 4096;
+const MAX_IMAGE_SIDE_PX = 4096;
 /** 32 MB as a bitmap. A capture holds two: the mounted view's and its copy. */
 export const MAX_IMAGE_PIXEL_COUNT = 8_000_000;
 

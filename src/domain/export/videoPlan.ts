@@ -23,8 +23,8 @@ import {
 
 export const FRAME_RATE = 30;
 /** Chat apps start and loop a video at once, so its first and last frames are held. */
-export const START_HOLD_MS = 500;
-export const END_HOLD_MS = 1000;
+const START_HOLD_MS = 500;
+const END_HOLD_MS = 1000;
 
 /** An image that the encoder holds, with the size at which it is drawn. */
 export interface VideoImage extends Size {

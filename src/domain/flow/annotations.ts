@@ -1,7 +1,7 @@
 import type {Annotation, AnnotationTool, FlowContent} from './types';
 
-export const SHAPE_VARIANTS = ['ellipse', 'rectangle', 'triangle'] as const;
-export const SYMBOL_VARIANTS = ['star', 'cross', 'check', 'warning'] as const;
+const SHAPE_VARIANTS = ['ellipse', 'rectangle', 'triangle'] as const;
+const SYMBOL_VARIANTS = ['star', 'cross', 'check', 'warning'] as const;
 
 export type AnnotationVariant =
   (typeof SHAPE_VARIANTS)[number] | (typeof SYMBOL_VARIANTS)[number];

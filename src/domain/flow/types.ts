@@ -13,12 +13,7 @@ export const PLAYER_TYPES = [
   'goalkeeper',
   'free',
 ] as const;
-export const EQUIPMENT_TYPES = [
-  'marker',
-  'cone',
-  'miniGoal',
-  'ladder',
-] as const;
+const EQUIPMENT_TYPES = ['marker', 'cone', 'miniGoal', 'ladder'] as const;
 export const PIECE_TYPES = [
   ...PLAYER_TYPES,
   'ball',

@@ -27,10 +27,7 @@ export function canCreateFlow(
 }
 
 /** "unlimited_flows" includes "remove_ads". */
-export function isProductOwned(
-  flags: PurchaseFlags,
-  productId: ProductId,
-): boolean {
+function isProductOwned(flags: PurchaseFlags, productId: ProductId): boolean {
   return (
     flags.unlimitedFlows || (productId === 'remove_ads' && flags.adsRemoved)
   );

@@ -2,16 +2,12 @@ import {createId} from 'src/domain/createId';
 import type {Flow} from 'src/domain/flow/types';
 import {MAX_TITLE_LENGTH} from 'src/domain/limits';
 import {countCharacters, truncateCharacters} from 'src/domain/text';
-import type {LibraryItemKind, Note} from './types';
+import type {Note} from './types';
 
 export type FlowOrNote = Flow | Note;
 
 export function isNote(item: FlowOrNote): item is Note {
   return 'entries' in item;
-}
-
-export function getItemKind(item: FlowOrNote): LibraryItemKind {
-  return isNote(item) ? 'note' : 'flow';
 }
 
 export function createEmptyNote(title: string, folderId: string | null): Note {

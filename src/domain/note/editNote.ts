@@ -11,7 +11,7 @@ import {truncateCharacters} from 'src/domain/text';
 
 // Each function maps a note that satisfies noteSchema to another that does.
 
-export const DEFAULT_ENTRY_MINUTES = 10;
+const DEFAULT_ENTRY_MINUTES = 10;
 
 export type NoteDetails = Pick<Note, 'title' | 'description'>;
 export type EntryDetails = Pick<NoteEntry, 'title' | 'minutes' | 'description'>;

@@ -7,7 +7,7 @@ import {
 } from 'src/domain/geometry/series';
 import type {Simulation} from 'src/domain/simulation/simulateFlow';
 
-export const ANNOTATION_HOLD_MS = 1500;
+const ANNOTATION_HOLD_MS = 1500;
 /** Every step gets at least this share of an average step's width on the scrubber. */
 const MIN_SCRUB_SHARE = 0.5;
 

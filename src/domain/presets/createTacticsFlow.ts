@@ -79,7 +79,7 @@ function createPieces({positions}: Formation): Piece[] {
 }
 
 /** The half view is used unless it would hide the holder or an outfield player. */
-export function getFormationViewRange({positions}: Formation): ViewRange {
+function getFormationViewRange({positions}: Formation): ViewRange {
   const isHidden = positions.some(
     (position, index) =>
       (index === 0 || position.role === 'attacker') &&

@@ -1,6 +1,5 @@
 export const board = {
   title: 'Board',
-  court: 'Court',
   undo: 'Undo',
   redo: 'Redo',
   modes: {

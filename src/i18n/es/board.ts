@@ -2,7 +2,6 @@ import type {Translations} from 'src/i18n/types';
 
 export const board: Translations['board'] = {
   title: 'Pizarra',
-  court: 'Pista',
   undo: 'Deshacer',
   redo: 'Rehacer',
   modes: {

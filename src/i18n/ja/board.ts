@@ -3,7 +3,6 @@ import {createPluralForms} from './createPluralForms';
 
 export const board: Translations['board'] = {
   title: 'ボード',
-  court: 'コート',
   undo: '元に戻す',
   redo: 'やり直す',
   modes: {

@@ -15,7 +15,7 @@ import type {Exporter} from 'src/services/Exporter';
 import type {ExportContext} from './ExportContext';
 
 /** Progress is reported, and a cancellation is noticed, between batches. */
-export const BATCH_FRAME_COUNT = 15;
+const BATCH_FRAME_COUNT = 15;
 
 /** Supplies the drawing of each image in a VideoPlan. */
 export interface VideoRenderer {
