@@ -35,6 +35,8 @@ export interface NumberRange {
   readonly max: number;
 }
 
+/** Annotations may reach outside the court, so that a goal or a corner taker can be circled. */
+export const ANNOTATION_COORDINATE_RANGE: NumberRange = {min: -0.1, max: 1.1};
 export const ANNOTATION_SIZE_RANGE: NumberRange = {min: 0.25, max: 4};
 
 export const DEFENCE_SETTING_RANGES = {

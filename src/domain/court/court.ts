@@ -38,13 +38,21 @@ export function toPosition(storedPoint: Point): Point {
   return {x: storedPoint.x * COURT_WIDTH_M, y: storedPoint.y * COURT_LENGTH_M};
 }
 
+function roundCoordinate(value: number): number {
+  // Adding 0 turns -0, which JSON cannot store, into 0.
+  return Math.round(value * STORED_PRECISION) / STORED_PRECISION + 0;
+}
+
+export function normalizePosition({x, y}: Point): Point {
+  return {
+    x: roundCoordinate(x / COURT_WIDTH_M),
+    y: roundCoordinate(y / COURT_LENGTH_M),
+  };
+}
+
 /** Normalises `position`, clamped to the court. */
 export function toStoredPoint(position: Point): Point {
-  const {x, y} = clampToCourt(position);
-  return {
-    x: Math.round((x / COURT_WIDTH_M) * STORED_PRECISION) / STORED_PRECISION,
-    y: Math.round((y / COURT_LENGTH_M) * STORED_PRECISION) / STORED_PRECISION,
-  };
+  return normalizePosition(clampToCourt(position));
 }
 
 export function mirrorPosition(position: Point): Point {

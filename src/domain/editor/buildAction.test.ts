@@ -1,7 +1,9 @@
 import {toPosition} from 'src/domain/court/court';
 import {getLastPoint} from 'src/domain/geometry/path';
+import {createTacticsFlow} from 'src/domain/presets/createTacticsFlow';
+import {getSetPlayFormation} from 'src/domain/presets/setPlays';
 import {buildBall, buildDrill, buildFlow, buildPlayer} from 'test/builders';
-import {buildMovement, buildShot} from './buildAction';
+import {buildMovement, buildShot, buildWinBall} from './buildAction';
 import {createEntryContext} from './entryContext';
 import {moveAlong, passThrough, passTo, shootAt} from './script';
 
@@ -87,4 +89,29 @@ test("after a shot, the next holder's ball is selected", () => {
     ballId: 'ball-2',
     holderId: 'red-2',
   });
+});
+
+test('the taker of a corner cannot dribble from the restart', () => {
+  const flow = createTacticsFlow({
+    title: 'Corner',
+    formation: getSetPlayFormation('corner', 'right'),
+    defenceMode: 'auto',
+    setPlay: 'corner',
+  });
+  expect(
+    buildMovement(createEntryContext(flow, 0), 'red-0', [{x: 15, y: 5}]),
+  ).toEqual({reason: 'restartNeedsKick'});
+});
+
+test('a win ignores a nearer teammate who also has a ball', () => {
+  const flow = buildDrill([
+    buildPlayer('red-1', 5, 10),
+    buildPlayer('blue-2', 6.5, 10),
+    buildPlayer('blue-3', 7.8, 10),
+    buildBall('ball-1', 5, 10),
+    buildBall('ball-2', 7.8, 10),
+  ]);
+  expect(buildWinBall(createEntryContext(flow, 0), 'blue-2').targetId).toBe(
+    'red-1',
+  );
 });

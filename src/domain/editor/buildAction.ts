@@ -18,7 +18,11 @@ import {
 } from 'src/domain/geometry/point';
 import {MAX_PATH_LENGTH_M} from 'src/domain/limits';
 import {RUN_SPEED_MPS, getTravelTimeMs} from 'src/domain/timeline/constants';
-import {findHeldBallId, getTeamAt} from 'src/domain/timeline/possession';
+import {
+  findHeldBallId,
+  getTeamAt,
+  type Possession,
+} from 'src/domain/timeline/possession';
 import {getTrackEndMs} from 'src/domain/timeline/track';
 import {getRestPosition, type EntryContext} from './entryContext';
 import {getDefaultShotTarget} from './hitTest';
@@ -81,17 +85,30 @@ export function buildShot(context: EntryContext, target?: Point): ActionResult {
   });
 }
 
+/** Returns the balls that `actorId` may win. A player with no colour opposes everyone. */
+function listOpposingPossessions(
+  context: EntryContext,
+  actorId: string,
+): Possession[] {
+  const getTeam = (pieceId: string): string | null =>
+    getTeamAt(context.timeline, getPiece(context.flow, pieceId), Infinity);
+  const actorTeam = getTeam(actorId);
+  return context.possessions.filter(
+    ({holderId}) =>
+      holderId !== actorId &&
+      (actorTeam === null || getTeam(holderId) !== actorTeam),
+  );
+}
+
 /** In a drill, a run that ends on an opposing holder stops just inside the win range. */
 function snapToChallenge(
   context: EntryContext,
   actorId: string,
   trace: Path,
 ): Path {
-  const getTeam = (pieceId: string): string | null =>
-    getTeamAt(context.timeline, getPiece(context.flow, pieceId), Infinity);
-  const holderPositions = context.possessions
-    .filter(({holderId}) => getTeam(holderId) !== getTeam(actorId))
-    .map(({holderId}) => getRestPosition(context, holderId));
+  const holderPositions = listOpposingPossessions(context, actorId).map(
+    ({holderId}) => getRestPosition(context, holderId),
+  );
   const holderPosition = findMinimum(
     holderPositions,
     position => getDistance(position, getLastPoint(trace)),
@@ -124,6 +141,12 @@ export function buildMovement(
     actorId,
     context.selection?.ballId,
   );
+  const isRestartPending =
+    context.flow.setPlay !== 'none' &&
+    context.timeline.actions.every(action => action.ballId === null);
+  if (ballId !== null && isRestartPending) {
+    return {reason: 'restartNeedsKick'};
+  }
   const anchoredTrace = movePathStart(
     trace,
     getRestPosition(context, actorId),
@@ -210,12 +233,15 @@ export function buildWinBall(
 ): ActionResult {
   const actorPosition = getRestPosition(context, actorId);
   const possession = findMinimum(
-    context.possessions.filter(({holderId}) => holderId !== actorId),
+    listOpposingPossessions(context, actorId),
     ({holderId}) =>
       getDistance(getRestPosition(context, holderId), actorPosition),
   );
   if (!possession) {
-    return {reason: context.selection ? 'targetIsTeammate' : 'noHolder'};
+    return {
+      reason: context.selection ? 'targetIsTeammate' : 'noHolder',
+      pieceId: actorId,
+    };
   }
   // A drill keeps one rule for turnovers, so a new one repeats the previous one's options.
   const previous = context.flow.actions

@@ -1,9 +1,4 @@
-import {
-  COURT_LENGTH_M,
-  COURT_WIDTH_M,
-  toPosition,
-  toStoredPoint,
-} from 'src/domain/court/court';
+import {normalizePosition, toPosition} from 'src/domain/court/court';
 import type {CourtLayout} from 'src/domain/court/layout';
 import {createId} from 'src/domain/createId';
 import {computeAnnotationGeometry} from 'src/domain/drawing/annotationGeometry';
@@ -12,6 +7,7 @@ import {
   getBounds,
   getBoundsCenter,
   getDistanceToBounds,
+  type Bounds,
 } from 'src/domain/geometry/bounds';
 import {
   getDistanceToPath,
@@ -26,19 +22,36 @@ import {
   interpolatePoint,
   type Point,
 } from 'src/domain/geometry/point';
-import {ANNOTATION_SIZE_RANGE, MAX_ANNOTATION_COUNT} from 'src/domain/limits';
+import {
+  ANNOTATION_COORDINATE_RANGE,
+  ANNOTATION_SIZE_RANGE,
+  MAX_ANNOTATION_COUNT,
+} from 'src/domain/limits';
 import type {EditResult} from './rejection';
 
 const PEN_TOLERANCE_M = 0.05;
 /** An arrow that strays less than this from a straight line is straightened. */
 const ARROW_TOLERANCE_M = 0.6;
 const ANNOTATION_HIT_DISTANCE_PT = 16;
+/** Where annotations may be drawn, in metres. */
+const AREA: Bounds = getBounds(
+  [ANNOTATION_COORDINATE_RANGE.min, ANNOTATION_COORDINATE_RANGE.max].map(
+    value => toPosition({x: value, y: value}),
+  ),
+);
 
 export type AnnotationStyle = Omit<Annotation, 'id' | 'points'>;
 
 /** True for the tools that are placed at one point and sized by `size` alone. */
 export function isPointTool(tool: AnnotationTool): boolean {
   return tool === 'symbol' || tool === 'text';
+}
+
+function toAnnotationPoint(position: Point): Point {
+  return normalizePosition({
+    x: clampNumber(position.x, AREA.left, AREA.right),
+    y: clampNumber(position.y, AREA.top, AREA.bottom),
+  });
 }
 
 function reduceTrace(tool: AnnotationTool, trace: Path): Path {
@@ -69,7 +82,7 @@ export function addAnnotation(
       {
         ...style,
         id: createId(),
-        points: reduceTrace(style.tool, trace).map(toStoredPoint),
+        points: reduceTrace(style.tool, trace).map(toAnnotationPoint),
       },
     ],
   };
@@ -105,24 +118,24 @@ export function deleteAnnotation(flow: Flow, id: string): Flow {
   };
 }
 
-/** Moves by `offset`, in metres, stopping at the court's edge so that the annotation keeps its shape. */
+/** Moves by `offset`, in metres, stopping at the edge of AREA so that the annotation keeps its shape. */
 export function moveAnnotation(flow: Flow, id: string, offset: Point): Flow {
   return mapAnnotation(flow, id, annotation => {
     const positions = annotation.points.map(toPosition);
     const bounds = getBounds(positions);
     const offsetX = clampNumber(
       offset.x,
-      -bounds.left,
-      COURT_WIDTH_M - bounds.right,
+      AREA.left - bounds.left,
+      AREA.right - bounds.right,
     );
     const offsetY = clampNumber(
       offset.y,
-      -bounds.top,
-      COURT_LENGTH_M - bounds.bottom,
+      AREA.top - bounds.top,
+      AREA.bottom - bounds.bottom,
     );
     return {
       points: positions.map(({x, y}) =>
-        toStoredPoint({x: x + offsetX, y: y + offsetY}),
+        toAnnotationPoint({x: x + offsetX, y: y + offsetY}),
       ),
     };
   });
@@ -144,7 +157,7 @@ export function scaleAnnotation(flow: Flow, id: string, factor: number): Flow {
     const center = getBoundsCenter(getBounds(positions));
     return {
       points: positions.map(position =>
-        toStoredPoint(interpolatePoint(center, position, factor)),
+        toAnnotationPoint(interpolatePoint(center, position, factor)),
       ),
     };
   });
@@ -178,5 +191,22 @@ export function findAnnotationAt(
     [...annotations].reverse(),
     annotation => getAnnotationDistance(annotation, layout, touch),
     ANNOTATION_HIT_DISTANCE_PT,
+  );
+}
+
+/** True if `touch` is inside a shape and clear of its edge. */
+export function isInsideShape(
+  annotation: Annotation,
+  layout: CourtLayout,
+  touch: Point,
+): boolean {
+  const {left, top, right, bottom} = computeAnnotationGeometry(
+    annotation,
+    layout,
+  ).bounds;
+  return (
+    annotation.tool === 'shape' &&
+    Math.min(touch.x - left, right - touch.x, touch.y - top, bottom - touch.y) >
+      ANNOTATION_HIT_DISTANCE_PT
   );
 }

@@ -1,8 +1,9 @@
+import {getActingPlayers} from 'src/domain/flow/pieces';
 import type {Flow} from 'src/domain/flow/types';
-import type {Point} from 'src/domain/geometry/point';
+import {findMinimum, getDistance, type Point} from 'src/domain/geometry/point';
 import {computeTimelineBefore} from 'src/domain/timeline/computeTimeline';
 import {listPossessions, type Possession} from 'src/domain/timeline/possession';
-import {getTrackEnd} from 'src/domain/timeline/track';
+import {getTrackEnd, getTrackEndMs} from 'src/domain/timeline/track';
 import type {Timeline} from 'src/domain/timeline/types';
 
 /** The state of play that an action entered at a given index starts from. */
@@ -37,4 +38,23 @@ export function createEntryContext(
 /** Returns where the piece stands once its entered movements have ended. */
 export function getRestPosition(context: EntryContext, pieceId: string): Point {
   return getTrackEnd(context.timeline.tracks[pieceId]);
+}
+
+const SHARED_POSITION_M = 0.8;
+
+/** When a run has ended on a teammate, as in a rotation, the one who has stood there longer moves next. */
+export function findPlayerToMove(
+  context: EntryContext,
+  touchedId: string,
+): string {
+  const position = getRestPosition(context, touchedId);
+  const players = getActingPlayers(context.flow).filter(
+    ({id}) =>
+      getDistance(getRestPosition(context, id), position) <= SHARED_POSITION_M,
+  );
+  return (
+    findMinimum([touchedId, ...players.map(({id}) => id)], id =>
+      getTrackEndMs(context.timeline.tracks[id]),
+    ) ?? touchedId
+  );
 }

@@ -1,13 +1,13 @@
 import {
   mirrorPosition,
+  normalizePosition,
   toPosition,
-  toStoredPoint,
 } from 'src/domain/court/court';
 import type {Flow} from 'src/domain/flow/types';
 import type {Point} from 'src/domain/geometry/point';
 
 function mirrorPoint<Value extends Point>(value: Value): Value {
-  return {...value, ...toStoredPoint(mirrorPosition(toPosition(value)))};
+  return {...value, ...normalizePosition(mirrorPosition(toPosition(value)))};
 }
 
 /** Mirrors the whole flow left to right. */

@@ -11,6 +11,7 @@ export type RejectionReason =
   | 'noHolder'
   | 'noReceiver'
   | 'notActingPlayer'
+  | 'restartNeedsKick'
   | 'pathTooShort'
   | 'pathTooLong'
   | 'earlierActionInvalid';

@@ -108,11 +108,19 @@ const defenderTrackSchema = z.object({
   ),
 });
 
+const annotationPointSchema = z.object({
+  x: defineNumber(limits.ANNOTATION_COORDINATE_RANGE),
+  y: defineNumber(limits.ANNOTATION_COORDINATE_RANGE),
+});
+
 const annotationSchema = z.object({
   id: idSchema,
   actionIndex: z.number().int().min(0),
   tool: z.enum(model.ANNOTATION_TOOLS),
-  points: defineNonEmptyList(pointSchema, limits.MAX_PATH_POINT_COUNT),
+  points: defineNonEmptyList(
+    annotationPointSchema,
+    limits.MAX_PATH_POINT_COUNT,
+  ),
   text: defineNullable(defineText(limits.MAX_ANNOTATION_TEXT_LENGTH)),
   color: z.string().regex(HEX_COLOR),
   size: defineNumber(limits.ANNOTATION_SIZE_RANGE),

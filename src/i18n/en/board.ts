@@ -86,6 +86,7 @@ export const board = {
     noHolder: 'Nobody has the ball here',
     noReceiver: 'Add another player to pass to',
     notActingPlayer: "Defenders don't take part in actions",
+    restartNeedsKick: 'The taker has to pass or shoot first',
     pathTooShort: 'That path is too short',
     pathTooLong: 'That path is too long. Split it in two.',
     earlierActionInvalid: 'Fix the amber action first',

@@ -39,6 +39,7 @@ export const defence = {
     countdown: 'Get ready to drag %{defender}',
     recording: 'Drag %{defender} as the play runs',
     recorded: '%{defender} recorded',
+    nothingRecorded: 'Nothing was recorded',
     redo: 'Redo',
     clear: 'Clear',
     redoLabel: 'Record %{defender} again',

@@ -85,6 +85,7 @@ export const board: Translations['board'] = {
     noHolder: 'Aquí nadie tiene el balón',
     noReceiver: 'Añade otro jugador al que pasar',
     notActingPlayer: 'Los defensores no participan en las acciones',
+    restartNeedsKick: 'Quien saca debe pasar o tirar primero',
     pathTooShort: 'El trazo es demasiado corto',
     pathTooLong: 'El trazo es demasiado largo. Divídelo en dos.',
     earlierActionInvalid: 'Corrige primero la acción en ámbar',

@@ -41,6 +41,7 @@ export const defence: Translations['defence'] = {
     countdown: 'Prepárate para mover a %{defender}',
     recording: 'Arrastra a %{defender} durante la jugada',
     recorded: '%{defender} grabado',
+    nothingRecorded: 'No se ha grabado nada',
     redo: 'Repetir',
     clear: 'Borrar',
     redoLabel: 'Volver a grabar a %{defender}',

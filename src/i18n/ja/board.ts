@@ -86,6 +86,7 @@ export const board: Translations['board'] = {
     noHolder: 'ここでは誰もボールを持っていません',
     noReceiver: 'パスを受ける選手を追加してください',
     notActingPlayer: '守備の選手にはアクションを付けられません',
+    restartNeedsKick: 'キッカーは先にパスかシュートをします',
     pathTooShort: '線が短すぎます',
     pathTooLong: '線が長すぎます。2回に分けてください。',
     earlierActionInvalid: '先にオレンジのアクションを修正してください',

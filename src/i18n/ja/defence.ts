@@ -35,6 +35,7 @@ export const defence: Translations['defence'] = {
     countdown: '%{defender}を動かす準備',
     recording: '再生に合わせて%{defender}をドラッグ',
     recorded: '%{defender}を記録済み',
+    nothingRecorded: '何も記録されませんでした',
     redo: 'やり直す',
     clear: '消去',
     redoLabel: '%{defender}を記録し直す',

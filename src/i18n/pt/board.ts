@@ -85,6 +85,7 @@ export const board: Translations['board'] = {
     noHolder: 'Ninguém está com a bola aqui',
     noReceiver: 'Adicione outro jogador para receber',
     notActingPlayer: 'Os defensores não participam das ações',
+    restartNeedsKick: 'Quem cobra precisa passar ou chutar primeiro',
     pathTooShort: 'O traço é curto demais',
     pathTooLong: 'O traço é longo demais. Divida em dois.',
     earlierActionInvalid: 'Corrija primeiro a ação em laranja',

@@ -41,6 +41,7 @@ export const defence: Translations['defence'] = {
     countdown: 'Prepare-se para mover %{defender}',
     recording: 'Arraste %{defender} durante a jogada',
     recorded: '%{defender} gravado',
+    nothingRecorded: 'Nada foi gravado',
     redo: 'Refazer',
     clear: 'Apagar',
     redoLabel: 'Gravar %{defender} de novo',

@@ -48,7 +48,8 @@ export function useBoardSession(flow: Flow): BoardSession {
     if (mode === 'setup' || mode === 'record') {
       playback.setCue({type: 'start'});
     } else if (mode === 'annotate') {
-      playback.pause();
+      // Playback holds an annotation at its action's start, so that is the frame to draw on.
+      playback.setCue({type: 'actionStart', actionIndex: playback.actionIndex});
     } else if (mode === 'actions' && tools.mode !== 'actions') {
       playback.setCue({type: 'end'});
     }

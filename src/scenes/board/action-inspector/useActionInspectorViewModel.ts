@@ -66,7 +66,7 @@ export function useActionInspectorViewModel(): ActionInspectorViewModel | null {
     },
     removeAction: () => {
       applyEdit(current => deleteAction(current, actionIndex));
-      setCue({type: 'end'});
+      setCue({type: 'actionEnd', actionIndex: Math.max(0, actionIndex - 1)});
     },
   };
 }

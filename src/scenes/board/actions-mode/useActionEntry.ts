@@ -19,7 +19,7 @@ export interface ActionEntry {
   readonly context: EntryContext;
   /** True when the next action goes before existing ones. */
   readonly isInserting: boolean;
-  /** An earlier action that was just selected in the list. A matching gesture corrects it. */
+  /** The action that was just selected in the list. A matching gesture corrects it. */
   readonly correctableAction: FlowAction | null;
   /** Inserts the built actions as one undo step and plays the last of them. */
   enterActions(...builders: ActionBuilder[]): void;
@@ -96,10 +96,9 @@ export function useActionEntry(): ActionEntry {
   return {
     context,
     isInserting,
-    correctableAction:
-      isInserting && playback.isAtActionStart
-        ? flow.actions[actionIndex]
-        : null,
+    correctableAction: playback.isAtActionStart
+      ? (flow.actions[actionIndex] ?? null)
+      : null,
     enterActions,
     editCurrentAction,
   };

@@ -75,7 +75,7 @@ export function useActionTaps(entry: ActionEntry): CourtTouchHandlers['onTap'] {
   }
 
   function tapTarget(target: ActionTarget | undefined): void {
-    if (!target) {
+    if (!target || (tool !== 'default' && target.type !== 'player')) {
       showToast(
         t(tool === 'default' ? 'board.hints.start' : `board.hints.${tool}`),
       );

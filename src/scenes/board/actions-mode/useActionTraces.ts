@@ -6,9 +6,13 @@ import {
   buildWinBall,
 } from 'src/domain/editor/buildAction';
 import {redrawAction} from 'src/domain/editor/editActions';
-import type {EntryContext} from 'src/domain/editor/entryContext';
+import {
+  findPlayerToMove,
+  type EntryContext,
+} from 'src/domain/editor/entryContext';
 import type {ActionType} from 'src/domain/flow/types';
 import {getLastPoint, type Path} from 'src/domain/geometry/path';
+import {getDistance, type Point} from 'src/domain/geometry/point';
 import {useTranslation} from 'src/i18n';
 import {useBoard} from 'src/scenes/board/BoardContext';
 import {useStage} from 'src/scenes/board/stage/StageContext';
@@ -23,6 +27,8 @@ import {useActionTarget} from './useActionTarget';
 import {canRedraw, useEntryTool} from './useEntryTool';
 
 const TRACE_WIDTH_PT = 3;
+/** A drag that stays this close to its start is a tap whose finger slipped. */
+const SLIPPED_TAP_PT = 16;
 
 /** Returns the handler for the start of a drag on the court in Actions mode. */
 export function useActionTraces(
@@ -74,7 +80,7 @@ export function useActionTraces(
     );
   }
 
-  return touch => {
+  function startDrag(touch: Point): CourtDrag {
     if (tool === 'throughPass') {
       return startTrace('throughPass', trace =>
         enterActions(context => buildThroughPass(context, trace)),
@@ -94,6 +100,19 @@ export function useActionTraces(
       tool === 'default' &&
       correctableAction?.actorId === target.piece.id &&
       canRedraw(correctableAction);
-    return isCorrection ? startRedraw() : startMovement(target.piece.id);
+    return isCorrection
+      ? startRedraw()
+      : startMovement(findPlayerToMove(entry.context, target.piece.id));
+  }
+
+  return touch => {
+    const drag = startDrag(touch);
+    return {
+      ...drag,
+      onEnd: points =>
+        points.every(point => getDistance(touch, point) < SLIPPED_TAP_PT)
+          ? onTap(touch)
+          : drag.onEnd?.(points),
+    };
   };
 }

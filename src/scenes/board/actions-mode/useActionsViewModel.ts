@@ -120,7 +120,8 @@ export function useActionsViewModel(): ActionsViewModel {
       };
     }
     const isShown =
-      entry.isInserting && context.timeline.invalidAction === null;
+      (entry.isInserting || correctableAction !== null) &&
+      context.timeline.invalidAction === null;
     return isShown
       ? {
           text: formatInsertHint(),

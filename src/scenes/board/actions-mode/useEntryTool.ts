@@ -8,11 +8,11 @@ export function canRedraw(action: FlowAction | undefined): boolean {
   );
 }
 
-/** Returns the chosen tool. "redraw" lapses when the playhead moves to an action with no path. */
+/** Returns the chosen tool. "redraw" lapses when the playhead leaves the start of its action. */
 export function useEntryTool(): EntryTool {
   const {flow, playback, tools} = useBoard();
   return tools.entryTool === 'redraw' &&
-    !canRedraw(flow.actions[playback.actionIndex])
+    !(playback.isAtActionStart && canRedraw(flow.actions[playback.actionIndex]))
     ? 'default'
     : tools.entryTool;
 }

@@ -3,6 +3,7 @@ import {useToast} from 'src/components/Toast';
 import {toCourtPosition} from 'src/domain/court/layout';
 import {
   findAnnotationAt,
+  isInsideShape,
   isPointTool,
   moveAnnotation,
   scaleAnnotation,
@@ -50,7 +51,13 @@ export function useAnnotateViewModel(): AnnotateViewModel {
   );
 
   function handleTap(touch: Point): void {
-    const annotation = findAnnotationAt(visibleAnnotations, layout, touch);
+    // Text and symbols can be placed inside a shape, so those tools select a shape only by its edge.
+    const candidates = visibleAnnotations.filter(
+      candidate =>
+        !isPointTool(tools.annotationTool) ||
+        !isInsideShape(candidate, layout, touch),
+    );
+    const annotation = findAnnotationAt(candidates, layout, touch);
     playback.pause();
     if (annotation || selectedAnnotation) {
       setTools({selectedAnnotationId: annotation?.id ?? null});

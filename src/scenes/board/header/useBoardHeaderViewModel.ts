@@ -18,21 +18,29 @@ export function useBoardHeaderViewModel(): BoardHeaderViewModel {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {flow, tools, playback} = useBoard();
+  const isRecording = tools.mode === 'record' && tools.selectedPieceId !== null;
 
-  /** In Actions mode, a changed list returns the playhead to the end, ready for the next gesture. */
+  /** In Actions mode, the playhead moves to just after the action that was restored, or before the one that went. */
   function showRestoredFlow(restoredFlow: Flow | null): void {
-    if (
-      tools.mode === 'actions' &&
-      restoredFlow?.actions.length !== flow.actions.length
-    ) {
-      playback.setCue({type: 'end'});
+    const actions = restoredFlow?.actions ?? flow.actions;
+    if (tools.mode === 'actions' && actions.length !== flow.actions.length) {
+      const sharedCount = actions.filter(
+        (action, index) => action.id === flow.actions[index]?.id,
+      ).length;
+      playback.setCue({
+        type: 'actionEnd',
+        actionIndex:
+          actions.length > flow.actions.length
+            ? sharedCount
+            : Math.max(0, sharedCount - 1),
+      });
     }
   }
 
   return {
     title: flow.title,
-    canUndo: useAppSelector(selectCanUndo),
-    canRedo: useAppSelector(selectCanRedo),
+    canUndo: useAppSelector(selectCanUndo) && !isRecording,
+    canRedo: useAppSelector(selectCanRedo) && !isRecording,
     undoChange: () => showRestoredFlow(dispatch(undoEdit())),
     redoChange: () => showRestoredFlow(dispatch(redoEdit())),
     goBack: navigation.goBack,

@@ -1,10 +1,16 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useToast} from 'src/components/Toast';
 import {toViewPoint} from 'src/domain/court/layout';
 import {recordDefenderTrack} from 'src/domain/editor/editDefence';
+import {getEndCursor} from 'src/domain/playback/schedule';
 import {sampleTrack} from 'src/domain/timeline/track';
+import {useTranslation} from 'src/i18n';
 import {useBoard} from 'src/scenes/board/BoardContext';
 import {useStage} from 'src/scenes/board/stage/StageContext';
-import type {CourtTouchHandlers} from 'src/scenes/board/touch-layer/drag';
+import type {
+  CourtDrag,
+  CourtTouchHandlers,
+} from 'src/scenes/board/touch-layer/drag';
 import {useTrackSampler} from './useTrackSampler';
 
 const COUNTDOWN_START = 3;
@@ -22,6 +28,9 @@ export function useRecordingViewModel(defenderId: string): RecordingViewModel {
   const {simulation, playback, applyEdit, setTools} = useBoard();
   const {layout, pieceDrag} = useStage();
   const [countdown, setCountdown] = useState(COUNTDOWN_START);
+  const t = useTranslation();
+  const showToast = useToast();
+  const hasDraggedRef = useRef(false);
   const isRunning = countdown === 0;
   const readSamples = useTrackSampler(isRunning);
 
@@ -60,7 +69,15 @@ export function useRecordingViewModel(defenderId: string): RecordingViewModel {
   }, [countdown]);
 
   const finishTake = useEffectEvent(() => {
-    applyEdit(flow => recordDefenderTrack(flow, defenderId, readSamples()));
+    // An interrupted or untouched take must not replace an earlier recording.
+    if (
+      hasDraggedRef.current &&
+      playback.cursor.get() >= getEndCursor(playback.schedule)
+    ) {
+      applyEdit(flow => recordDefenderTrack(flow, defenderId, readSamples()));
+    } else {
+      showToast(t('defence.record.nothingRecorded'));
+    }
     setTools({selectedPieceId: null});
   });
   useEffect(() => {
@@ -69,15 +86,14 @@ export function useRecordingViewModel(defenderId: string): RecordingViewModel {
     }
   }, [isRunning, playback.isPlaying]);
 
-  // A drag anywhere moves the defender by the same offset, so the finger need not hide it.
+  /** A drag anywhere moves the defender by the same offset, so the finger need not hide it. */
+  function startDrag(): CourtDrag {
+    hasDraggedRef.current = true;
+    return {pieces: pieceDrag.get() ?? undefined, keepsPieces: true};
+  }
+
   return {
     countdown,
-    touchHandlers: {
-      onTap: () => undefined,
-      onDragStart: () => ({
-        pieces: pieceDrag.get() ?? undefined,
-        keepsPieces: true,
-      }),
-    },
+    touchHandlers: {onTap: () => undefined, onDragStart: startDrag},
   };
 }

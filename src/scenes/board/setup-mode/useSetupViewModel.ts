@@ -53,8 +53,10 @@ export function useSetupViewModel(): SetupViewModel {
 
   function startDrag(touch: Point): CourtDrag | null {
     const target = findPieceTarget(listTargets(), layout, touch);
+    // Later positions are not starting positions, so a drag there only returns to the start.
+    const isAtStart = playback.playheadMs.get() === 0;
     playback.setCue({type: 'start'});
-    return target ? startPieceDrag(target) : null;
+    return target && isAtStart ? startPieceDrag(target) : null;
   }
 
   return {

@@ -2,6 +2,8 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text} from 'src/components/Text';
 import type {Point} from 'src/domain/geometry/point';
+import {useBoard} from 'src/scenes/board/BoardContext';
+import {getControlPlacement} from 'src/scenes/board/view-controls/getControlPlacement';
 import {useStage} from './StageContext';
 import {styles} from './styles';
 
@@ -16,11 +18,16 @@ const DOCK_CLEARANCE_PT = 110;
 /** Centres floating bars along the bottom of the court. */
 export function CourtDock({avoidedPoint, children}: DockProps): ReactElement {
   const {layout} = useStage();
+  const {viewRange} = useBoard().flow;
+  const topStyle =
+    getControlPlacement(layout, viewRange) === 'leftEdge'
+      ? styles.rotatedTopDock
+      : styles.topDock;
   const isAtTop =
     avoidedPoint !== undefined &&
     avoidedPoint.y > layout.height - DOCK_CLEARANCE_PT;
   return (
-    <View style={[styles.dock, isAtTop ? styles.topDock : styles.bottomDock]}>
+    <View style={[styles.dock, isAtTop ? topStyle : styles.bottomDock]}>
       {children}
     </View>
   );

@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
   },
   bottomDock: {bottom: 6},
   topDock: {top: sizes.touchTarget + spacing.sm},
+  rotatedTopDock: {top: 6, left: sizes.touchTarget + spacing.sm},
   bar: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
