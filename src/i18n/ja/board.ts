@@ -33,7 +33,7 @@ export const board: Translations['board'] = {
   },
   tools: {
     shoot: 'シュート',
-    passToHolder: '保持者へパス',
+    passToHolder: '保持者へ',
     goToEnd: '最後へ移動',
   },
   hints: {

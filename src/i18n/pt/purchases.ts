@@ -66,6 +66,6 @@ export const purchases: Translations['purchases'] = {
   banner: {
     label: 'Anúncio',
     title: 'Jogadas à vontade',
-    message: 'Sem limite. Pague uma vez.',
+    message: 'Pague só uma vez.',
   },
 };

@@ -6,7 +6,10 @@ import {ThumbnailGrid} from 'src/components/ThumbnailGrid';
 import {DEFENCE_MODES, SET_PLAYS} from 'src/domain/flow/types';
 import {COURT_SIDES} from 'src/domain/presets/setPlays';
 import {useTranslation} from 'src/i18n';
+import {useWindowLayout} from 'src/theme/useWindowLayout';
 import type {TacticsOptions} from './useTacticsOptions';
+
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 370;
 
 export function TacticsForm({
   choices,
@@ -16,6 +19,7 @@ export function TacticsForm({
   changeChoices,
 }: TacticsOptions): ReactElement {
   const t = useTranslation();
+  const {width} = useWindowLayout();
   const isSetPlay = choices.setPlay !== 'none';
   return (
     <>
@@ -39,7 +43,10 @@ export function TacticsForm({
       <SectionTitle
         title={t(isSetPlay ? 'defence.shape' : 'newFlow.formation')}
       />
-      <ThumbnailGrid options={thumbnails} minColumnCount={isSetPlay ? 3 : 4} />
+      <ThumbnailGrid
+        options={thumbnails}
+        minColumnCount={isSetPlay || width < MIN_WIDTH_FOR_FOUR_COLUMNS ? 3 : 4}
+      />
       {hasFormationError && (
         <Notice
           message={t('newFlow.formationsFailed')}

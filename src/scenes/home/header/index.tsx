@@ -4,13 +4,18 @@ import {BrandMark} from 'src/components/BrandMark';
 import {IconButton} from 'src/components/IconButton';
 import {Text} from 'src/components/Text';
 import {Touchable} from 'src/components/Touchable';
+import {estimateTextWidth} from 'src/domain/drawing/textMetrics';
 import {MAX_FREE_FLOW_COUNT} from 'src/domain/limits';
 import {useTranslation} from 'src/i18n';
+import {typography} from 'src/theme';
 import {useWindowLayout} from 'src/theme/useWindowLayout';
 import {styles} from './styles';
 import {useHomeHeaderViewModel} from './useHomeHeaderViewModel';
 
 /** Below this window width the wordmark shrinks to leave room for the counter. */
+/** The header's width without the counter's text. */
+const FIXED_WIDTH = 304;
+const COMPACT_FIXED_WIDTH = 244;
 const COMPACT_WINDOW_WIDTH = 370;
 
 /** `children` are centred between the wordmark and the buttons. */
@@ -20,6 +25,14 @@ export function HomeHeader({children}: PropsWithChildren): ReactElement {
   const {ownFlowCount, openStore, openTeam, openSettings} =
     useHomeHeaderViewModel();
   const isCompact = width < COMPACT_WINDOW_WIDTH;
+  const counterLabel = t('home.flowCounter', {
+    used: ownFlowCount ?? 0,
+    max: MAX_FREE_FLOW_COUNT,
+  });
+  const counterWidth = width - (isCompact ? COMPACT_FIXED_WIDTH : FIXED_WIDTH);
+  const fitsUnit =
+    estimateTextWidth(counterLabel, typography.labelSmall.fontSize) <=
+    counterWidth;
   return (
     <View style={styles.header}>
       <BrandMark size={isCompact ? 26 : 34} />
@@ -37,15 +50,15 @@ export function HomeHeader({children}: PropsWithChildren): ReactElement {
       </View>
       {ownFlowCount !== null && (
         <Touchable
+          aria-label={counterLabel}
           accessibilityHint={t('home.flowCounterHint')}
           onPress={openStore}
           style={styles.counter}>
           <View style={styles.counterPill}>
             <Text variant="labelSmall" color="gold" numberOfLines={1}>
-              {t('home.flowCounter', {
-                used: ownFlowCount,
-                max: MAX_FREE_FLOW_COUNT,
-              })}
+              {fitsUnit
+                ? counterLabel
+                : `${ownFlowCount}/${MAX_FREE_FLOW_COUNT}`}
             </Text>
           </View>
         </Touchable>
