@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, useWindowDimensions} from 'react-native';
 import {Icon, type IconName} from 'src/components/Icon';
 import {Text} from 'src/components/Text';
+import {breakpoints} from 'src/theme';
 import {styles} from './styles';
 
 interface Props {
@@ -21,12 +22,14 @@ export function EmptyState({
   illustration,
   children,
 }: Props): ReactElement {
+  // On a short screen the icon would push the buttons out of view.
+  const hasRoomForIcon = useWindowDimensions().height >= breakpoints.medium;
   return (
     <ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled">
       {illustration}
-      {icon && (
+      {icon && hasRoomForIcon && (
         <View style={styles.iconFrame}>
           <Icon name={icon} size={36} color="gold" />
         </View>

@@ -13,8 +13,9 @@ export const styles = StyleSheet.create({
   message: {flex: 1, paddingVertical: spacing.xxs},
   action: {
     minHeight: sizes.touchTarget,
-    maxWidth: '42%',
+    maxWidth: '36%',
     justifyContent: 'center',
+    alignSelf: 'stretch',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -4,7 +4,7 @@ import {CourtThumbnail} from 'src/components/CourtThumbnail';
 import {OptionCard} from 'src/components/OptionCard';
 import {useMeasuredSize} from 'src/components/useMeasuredSize';
 import type {FlowContent} from 'src/domain/flow/types';
-import {spacing} from 'src/theme';
+import {breakpoints, spacing} from 'src/theme';
 import {styles} from './styles';
 
 export interface ThumbnailOption {
@@ -21,7 +21,7 @@ interface Props {
   readonly minColumnCount?: number;
 }
 
-const MIN_WIDE_COLUMN_WIDTH = 150;
+const MIN_WIDE_COLUMN_WIDTH = 88;
 
 /** Option cards that each show a court. */
 export function ThumbnailGrid({
@@ -30,10 +30,16 @@ export function ThumbnailGrid({
 }: Props): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const gridWidth = size?.width ?? 0;
-  const columnCount = Math.max(
-    minColumnCount,
-    Math.floor(gridWidth / MIN_WIDE_COLUMN_WIDTH),
-  );
+  const columnCount =
+    gridWidth < breakpoints.medium
+      ? minColumnCount
+      : Math.max(
+          minColumnCount,
+          Math.min(
+            options.length,
+            Math.floor(gridWidth / MIN_WIDE_COLUMN_WIDTH),
+          ),
+        );
   const width = Math.floor(
     (gridWidth - spacing.xs * (columnCount - 1)) / columnCount,
   );

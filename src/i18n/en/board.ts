@@ -45,7 +45,7 @@ export const board = {
     redraw: 'Trace the new path',
     redrawShot: 'Tap where the shot goes',
     retrace: 'Trace from %{player} to redraw',
-    changeReceiver: 'Tap a teammate to change the receiver',
+    changeReceiver: 'Tap a new receiver to change it',
     insert: 'New actions go after action %{number}',
     startOnPlayer: 'Start the line on a player',
     dragDefender: 'Drag a defender to place it',

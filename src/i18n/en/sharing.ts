@@ -26,7 +26,7 @@ export const sharing = {
     },
     flowFile: {
       title: 'Flow file',
-      subtitle: 'Teammates can open and edit it',
+      subtitle: 'Teammates can edit it',
       progress: 'Making your file…',
     },
     noteFile: {
@@ -35,7 +35,7 @@ export const sharing = {
       progress: 'Making your file…',
     },
   },
-  overviewImage: 'PNG of the set-up and the first moves',
+  overviewImage: 'PNG of the first moves',
   needsAction: 'Add an action first',
   needsEntry: 'Add an entry first',
   invalidAction:

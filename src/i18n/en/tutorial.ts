@@ -26,6 +26,6 @@ export const tutorial = {
       message: 'Press play. Paralela times it and moves the defence for you.',
       correction: 'Now press the red play button',
     },
-    done: {title: "That's a play, in three gestures"},
+    done: {title: 'Three gestures, one play'},
   },
 };

@@ -44,7 +44,7 @@ export const board: Translations['board'] = {
     redraw: 'Traza el nuevo recorrido',
     redrawShot: 'Toca adónde va el tiro',
     retrace: 'Traza desde %{player} para rehacerlo',
-    changeReceiver: 'Toca a otro para cambiar el receptor',
+    changeReceiver: 'Toca otro receptor',
     insert: 'Lo nuevo irá tras la acción %{number}',
     startOnPlayer: 'Empieza el trazo sobre un jugador',
     dragDefender: 'Arrastra a un defensor para colocarlo',

@@ -36,7 +36,7 @@ export const home: Translations['home'] = {
     title: 'Sin resultados',
     message: 'Prueba con otras palabras o menos filtros.',
   },
-  showAll: {flow: 'Ver todas las jugadas', note: 'Ver todas las notas'},
+  showAll: {flow: 'Ver todas', note: 'Ver todas'},
   card: {
     menu: 'Opciones de %{title}',
     pinned: 'Anclada',

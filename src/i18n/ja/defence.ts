@@ -21,7 +21,7 @@ export const defence: Translations['defence'] = {
     title: 'マーク',
     auto: '自動',
     label: '%{defender}のマーク',
-    pinned: '固定中（マークなし）',
+    pinned: '固定中',
     recorded: '記録どおりに動きます',
     unpin: '固定を解除',
   },

@@ -33,7 +33,7 @@ export const home: Translations['home'] = {
     title: '見つかりません',
     message: '別の言葉を試すか、絞り込みを減らしてください。',
   },
-  showAll: {flow: 'すべてのフローを表示', note: 'すべてのノートを表示'},
+  showAll: {flow: 'すべて表示', note: 'すべて表示'},
   card: {
     menu: '%{title}のメニュー',
     pinned: 'ピン留め中',

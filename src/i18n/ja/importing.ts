@@ -4,7 +4,7 @@ export const importing: Translations['importing'] = {
   title: '取り込み',
   import: '取り込む',
   defenceModes: {auto: '自動守備', manual: '手動守備', none: '守備なし'},
-  capHint: '受信したフローは%{max}件の枠に含まれません',
+  capHint: '受信フローは%{max}件の枠外です',
   flowImported: 'フローに追加しました',
   noteImported: 'ノートに追加しました',
   writeFailed:

@@ -19,7 +19,7 @@ export const sharing: Translations['sharing'] = {
       title: 'コマ割りシート',
       subtitle: 'プレー全体を1枚の画像に',
       progress: 'シートを作成中…',
-      ready: 'コマ割りシートができました',
+      ready: 'コマ割りシート完成',
     },
     planSheet: {
       title: 'メニュー表',

@@ -44,7 +44,7 @@ export const board: Translations['board'] = {
     redraw: 'Trace o novo caminho',
     redrawShot: 'Toque onde o chute entra',
     retrace: 'Trace a partir de %{player} para refazer',
-    changeReceiver: 'Toque em outro para mudar quem recebe',
+    changeReceiver: 'Toque em quem vai receber',
     insert: 'Novas ações entram após a ação %{number}',
     startOnPlayer: 'Comece o traço sobre um jogador',
     dragDefender: 'Arraste um defensor para posicioná-lo',

@@ -36,7 +36,7 @@ export const home: Translations['home'] = {
     title: 'Nada encontrado',
     message: 'Tente outras palavras ou menos filtros.',
   },
-  showAll: {flow: 'Ver todas as jogadas', note: 'Ver todas as notas'},
+  showAll: {flow: 'Ver todas', note: 'Ver todas'},
   card: {
     menu: 'Opções de %{title}',
     pinned: 'Fixada',

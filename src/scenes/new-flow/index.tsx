@@ -13,6 +13,7 @@ import {FLOW_KINDS, type FlowKind} from 'src/domain/flow/types';
 import {UpgradeSheet} from 'src/features/purchases/UpgradeSheet';
 import {useTranslation} from 'src/i18n';
 import type {SceneProps} from 'src/navigation/routes';
+import {useWindowLayout} from 'src/theme/useWindowLayout';
 import {styles} from './styles';
 import {TacticsForm} from './TacticsForm';
 import {useNewFlowViewModel} from './useNewFlowViewModel';
@@ -24,6 +25,7 @@ const KIND_ICONS: Record<FlowKind, IconName> = {
 
 export function NewFlowScene({route}: SceneProps<'NewFlow'>): ReactElement {
   const t = useTranslation();
+  const {isLandscape} = useWindowLayout();
   const viewModel = useNewFlowViewModel(route.params?.folderId ?? null);
   return (
     <Screen isNarrow>
@@ -39,7 +41,7 @@ export function NewFlowScene({route}: SceneProps<'NewFlow'>): ReactElement {
                 aria-checked={isSelected}
                 isSelected={isSelected}
                 onPress={() => viewModel.setKind(kind)}
-                style={styles.kindCard}>
+                style={[styles.kindCard, isLandscape && styles.inlineKindCard]}>
                 <Icon
                   name={KIND_ICONS[kind]}
                   size={28}

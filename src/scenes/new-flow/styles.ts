@@ -5,5 +5,11 @@ export const styles = StyleSheet.create({
   form: {gap: spacing.xs, paddingBottom: spacing.xs},
   kinds: {flexDirection: 'row', gap: spacing.xs},
   kindCard: {flex: 1, gap: 2},
+  inlineKindCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
   samples: {marginTop: spacing.xs},
 });

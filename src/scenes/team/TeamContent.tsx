@@ -38,7 +38,7 @@ export function TeamContent({viewModel}: Props): ReactElement {
         />
         {members.length === 0 ? (
           <EmptyState
-            icon={isLandscape ? undefined : 'tshirt-crew'}
+            icon="tshirt-crew"
             title={t('team.empty.title')}
             message={t('team.empty.message')}
           />

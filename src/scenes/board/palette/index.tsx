@@ -3,6 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {Card} from 'src/components/Card';
 import {PieceImage} from 'src/components/Court/PieceGlyph';
 import type {PieceType} from 'src/domain/flow/types';
+import {useWindowLayout} from 'src/theme/useWindowLayout';
 import {styles} from './styles';
 import {usePaletteViewModel} from './usePaletteViewModel';
 
@@ -17,11 +18,12 @@ const ICON_RADII: Partial<Record<PieceType, number>> = {
 
 export function Palette(): ReactElement {
   const items = usePaletteViewModel();
+  const {isLandscape} = useWindowLayout();
   return (
     <ScrollView
-      horizontal
+      horizontal={!isLandscape}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.items}
+      contentContainerStyle={[styles.items, isLandscape && styles.wrappedItems]}
       style={styles.palette}>
       {items.map(({template, label, isSelected, isDisabled, addToCourt}) => (
         <Card

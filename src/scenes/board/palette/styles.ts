@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.md,
   },
+  wrappedItems: {flexDirection: 'row', flexWrap: 'wrap'},
   unselectedItem: {backgroundColor: colors.control},
   glyph: {position: 'absolute', pointerEvents: 'none'},
 });

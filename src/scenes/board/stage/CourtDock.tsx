@@ -14,6 +14,7 @@ interface DockProps {
 }
 
 const DOCK_CLEARANCE_PT = 110;
+const MAX_DOCK_CLEARANCE_SHARE = 0.25;
 
 /** Centres floating bars along the bottom of the court. */
 export function CourtDock({avoidedPoint, children}: DockProps): ReactElement {
@@ -25,7 +26,9 @@ export function CourtDock({avoidedPoint, children}: DockProps): ReactElement {
       : styles.topDock;
   const isAtTop =
     avoidedPoint !== undefined &&
-    avoidedPoint.y > layout.height - DOCK_CLEARANCE_PT;
+    avoidedPoint.y >
+      layout.height -
+        Math.min(DOCK_CLEARANCE_PT, layout.height * MAX_DOCK_CLEARANCE_SHARE);
   return (
     <View style={[styles.dock, isAtTop ? topStyle : styles.bottomDock]}>
       {children}

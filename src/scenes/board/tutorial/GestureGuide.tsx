@@ -30,13 +30,13 @@ const GUIDE_ROUTES: Partial<Record<TutorialStep | 'done', Path>> = {
     {x: 8.5, y: 12},
     {x: 5, y: 7},
   ]),
-  shot: [{x: 10, y: -0.5}],
+  shot: [{x: 8.9, y: -0.2}],
 };
 const CYCLE_MS = 1600;
-const HALO_RADII = 2.2;
-const HAND_SIZE = 40;
+const HALO_RADII = 1.8;
+const HAND_SIZE = 34;
 /** Where the fingertip is inside the icon. */
-const FINGERTIP: Point = {x: 14, y: -2};
+const FINGERTIP: Point = {x: 12, y: -2};
 const TAP_BOUNCE_PT = 10;
 
 function AnimatedGuide({route}: {readonly route: Path}): ReactElement {

@@ -4,8 +4,6 @@ import {EmptyState} from 'src/components/EmptyState';
 import {hasTextOrTagFilter, type LibraryQuery} from 'src/domain/library/query';
 import type {LibraryItemKind} from 'src/domain/library/types';
 import {useTranslation} from 'src/i18n';
-import {breakpoints} from 'src/theme';
-import {useWindowLayout} from 'src/theme/useWindowLayout';
 import {styles} from './styles';
 
 interface Props {
@@ -16,7 +14,6 @@ interface Props {
 
 export function NoResults({kind, query, onShowAll}: Props): ReactElement {
   const t = useTranslation();
-  const hasRoomForIcon = useWindowLayout().height >= breakpoints.medium;
   const button = (
     <Button
       variant="secondary"
@@ -27,14 +24,14 @@ export function NoResults({kind, query, onShowAll}: Props): ReactElement {
   );
   return hasTextOrTagFilter(query) ? (
     <EmptyState
-      icon={hasRoomForIcon ? 'magnify' : undefined}
+      icon="magnify"
       title={t('home.noResults.title')}
       message={t('home.noResults.message')}>
       {button}
     </EmptyState>
   ) : (
     <EmptyState
-      icon={hasRoomForIcon ? 'folder-open-outline' : undefined}
+      icon="folder-open-outline"
       title={t('home.emptyFolder.title')}
       message={t(`home.emptyFolder.${kind}`)}>
       {button}
