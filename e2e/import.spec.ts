@@ -89,6 +89,7 @@ test('two files that arrive together are imported one after the other', async ({
   await tapButton(page, 'Import');
   await expect(players).toHaveCount(1);
   await tapButton(page, 'Import');
+  await getVisibleText(page, 'Flows').tap();
   await expect(getVisibleText(page, 'Received')).toHaveCount(2);
 });
 
