@@ -35,12 +35,10 @@ describe('loading', () => {
 
   test('an entry whose flow is unreadable stays in the plan', async () => {
     const services = createFakeServices();
-    jest
-      .spyOn(services.repositories.flows, 'findByIds')
-      .mockResolvedValue({
-        items: [],
-        unreadableItems: [{id: 'rondo', title: 'Rondo'}],
-      });
+    jest.spyOn(services.repositories.flows, 'findByIds').mockResolvedValue({
+      items: [],
+      unreadableItems: [{id: 'rondo', title: 'Rondo'}],
+    });
     await renderNoteEditor(
       buildNote({entries: [buildEntry({flowId: 'rondo'})]}),
       {services},

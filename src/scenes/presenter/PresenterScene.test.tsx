@@ -201,12 +201,10 @@ describe('entries with nothing to animate', () => {
 
   test('an unreadable flow shows a card that says so', async () => {
     const services = createFakeServices();
-    jest
-      .spyOn(services.repositories.flows, 'findByIds')
-      .mockResolvedValue({
-        items: [],
-        unreadableItems: [{id: 'rondo', title: 'Rondo'}],
-      });
+    jest.spyOn(services.repositories.flows, 'findByIds').mockResolvedValue({
+      items: [],
+      unreadableItems: [{id: 'rondo', title: 'Rondo'}],
+    });
     await renderPresenter({entries: [RONDO], services});
     expect(
       screen.getByText("The diagram for this entry can't be shown."),
