@@ -25,7 +25,7 @@ const KIND_ICONS: Record<FlowKind, IconName> = {
 
 export function NewFlowScene({route}: SceneProps<'NewFlow'>): ReactElement {
   const t = useTranslation();
-  const {isLandscape} = useWindowLayout();
+  const {isLandscape, isTablet} = useWindowLayout();
   const viewModel = useNewFlowViewModel(route.params?.folderId ?? null);
   return (
     <Screen isNarrow>
@@ -41,7 +41,10 @@ export function NewFlowScene({route}: SceneProps<'NewFlow'>): ReactElement {
                 aria-checked={isSelected}
                 isSelected={isSelected}
                 onPress={() => viewModel.setKind(kind)}
-                style={[styles.kindCard, isLandscape && styles.inlineKindCard]}>
+                style={[
+                  styles.kindCard,
+                  isLandscape && !isTablet && styles.inlineKindCard,
+                ]}>
                 <Icon
                   name={KIND_ICONS[kind]}
                   size={28}
