@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {createAction} from 'src/domain/flow/factories';
 import {END_DELAY_MS} from 'src/domain/note/slideTiming';
@@ -112,7 +113,7 @@ describe('continuous play', () => {
 
   test('scrubbing stays on the entry', async () => {
     await renderPresenter();
-    fireEvent(screen.getByTestId('scrubber'), 'slidingComplete', 1);
+    fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', 1);
     await waitForNextSlide();
     expect(getSlideTitle()).toBe('Rondo');
   });
