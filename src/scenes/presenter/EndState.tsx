@@ -3,7 +3,6 @@ import {Button} from 'src/components/Button';
 import {EmptyState} from 'src/components/EmptyState';
 import {getTotalMinutes} from 'src/domain/note/timing';
 import {useTranslation} from 'src/i18n';
-import {useIsCompact} from './useIsCompact';
 import type {PresenterViewModel} from './usePresenterViewModel';
 
 interface Props {
@@ -12,7 +11,6 @@ interface Props {
 
 export function EndState({viewModel}: Props): ReactElement {
   const t = useTranslation();
-  const isCompact = useIsCompact();
   const {note, entries, showEntry, goBack} = viewModel;
   if (entries.length === 0) {
     return (
@@ -26,7 +24,7 @@ export function EndState({viewModel}: Props): ReactElement {
   }
   return (
     <EmptyState
-      icon={isCompact ? undefined : 'flag-checkered'}
+      icon="flag-checkered"
       title={t('notes.presenter.end.title')}
       message={`${note.title} · ${t('notes.minutes', {minutes: getTotalMinutes(note)})}`}>
       <Button label={t('common.done')} onPress={goBack} />

@@ -15,13 +15,18 @@ import {useStoreViewModel} from './useStoreViewModel';
 export function StoreScene({navigation}: SceneProps<'Store'>): ReactElement {
   const t = useTranslation();
   const {purchases, isUnlimited, ownFlowCount} = useStoreViewModel();
-  const isWide = useWindowLayout().columnCount > 1;
+  const {columnCount, isTablet} = useWindowLayout();
+  const isWide = columnCount > 1;
   const plan = isUnlimited ? 'unlimited' : 'free';
   return (
     <Screen isNarrow>
       <Header title={t('purchases.store.title')} onBack={navigation.goBack} />
       <ScrollView
-        contentContainerStyle={[styles.content, isWide && styles.columns]}>
+        contentContainerStyle={[
+          styles.content,
+          isWide && styles.columns,
+          isTablet && styles.centered,
+        ]}>
         <View style={[styles.summary, isWide && styles.column]}>
           <BrandMark size={56} />
           <Text variant="title" role="heading" isCentered>

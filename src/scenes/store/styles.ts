@@ -3,7 +3,8 @@ import {colors, radii, spacing} from 'src/theme';
 
 export const styles = StyleSheet.create({
   content: {gap: spacing.xs, paddingTop: spacing.xxs},
-  columns: {flexGrow: 1, flexDirection: 'row', alignItems: 'center'},
+  columns: {flexDirection: 'row', alignItems: 'flex-start'},
+  centered: {flexGrow: 1, alignItems: 'center'},
   column: {flex: 1},
   summary: {alignItems: 'center', gap: spacing.xs, padding: spacing.sm},
   usage: {
